@@ -1,0 +1,5 @@
+export * from './attributes';
+export * from './carats';
+export * from './countries';
+export * from './grades';
+export * from './species';
