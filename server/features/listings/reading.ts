@@ -1,0 +1,68 @@
+import { and, eq, inArray, lte, notInArray, sql, type SQL } from 'drizzle-orm';
+
+import { BLANK_LISTING, type Listing, type ListingFields } from '@/domain/listing';
+import type { Company } from '@/domain/member';
+import { pricePerCarat } from '@/domain/money';
+import { companyColumns } from '@/server/features/members/present';
+import { profiles, subscriptions } from '@/server/features/members/tables';
+import type { Context } from '@/server/platform/context';
+
+import { listings, type ListingRow } from './tables';
+
+const FIELD_NAMES = Object.keys(BLANK_LISTING) as (keyof ListingFields)[];
+
+export function fieldsOf(row: ListingFields): ListingFields {
+  return { ...BLANK_LISTING, ...Object.fromEntries(FIELD_NAMES.map((name) => [name, row[name]])) };
+}
+
+/** Sellers whose plan ran out so lately that the job has not paused their stock. Usually none. */
+export function justLapsedSellers(ctx: Context) {
+  return ctx.db
+    .select({ id: subscriptions.profileId })
+    .from(subscriptions)
+    .where(and(sql`${subscriptions.active}`, lte(subscriptions.expiresAt, ctx.now())));
+}
+
+/** The listings that buyers can see now. */
+export function onSale(ctx: Context): SQL<boolean> {
+  return sql`(${listings.status} = 'active' and ${notInArray(listings.sellerId, justLapsedSellers(ctx))})`;
+}
+
+export function selectListings(ctx: Context) {
+  return ctx.db
+    .select({ row: listings, seller: companyColumns, isOnSale: onSale(ctx) })
+    .from(listings)
+    .innerJoin(profiles, eq(profiles.id, listings.sellerId));
+}
+
+/** The one way out for a listing, which withholds what only its seller may know. */
+export function presentListing(
+  { row, seller, isOnSale }: { row: ListingRow; seller: Company; isOnSale: boolean },
+  viewerId: string,
+): Listing {
+  const isOwn = row.sellerId === viewerId;
+  const price = isOwn ? row.price : row.askingPrice;
+  return {
+    ...fieldsOf(row),
+    id: row.id,
+    sellerId: row.sellerId,
+    seller,
+    status: row.status === 'active' && !isOnSale ? 'paused' : row.status,
+    pausedReason: isOwn ? row.pausedReason : null,
+    price,
+    pricePerCarat: price && row.carat ? pricePerCarat(price, row.carat, row.currency) : null,
+    publishedAt: row.publishedAt?.toISOString() ?? null,
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+  };
+}
+
+/** Listings by id, whatever their status. The caller has decided that the viewer may see them. */
+export async function listingsById(
+  ctx: Context,
+  ids: string[],
+  viewerId: string,
+): Promise<Map<string, Listing>> {
+  const rows = ids.length > 0 ? await selectListings(ctx).where(inArray(listings.id, ids)) : [];
+  return new Map(rows.map((found) => [found.row.id, presentListing(found, viewerId)]));
+}

@@ -1,0 +1,92 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { LIMITS } from '@/domain/limits';
+import { LISTING_STATUSES, PAUSE_REASONS } from '@/domain/listing';
+import { THREE_DECIMAL_CURRENCIES, WHOLE_UNIT_CURRENCIES } from '@/domain/money';
+import {
+  TREATMENTS,
+  type Clarity,
+  type Colour,
+  type Lab,
+  type Shape,
+  type Species,
+  type Variety,
+} from '@/domain/vocabulary';
+import { ownedBy } from '@/server/features/members/tables';
+import { among, carats, instant, keyArray, money } from '@/server/platform/columns';
+
+const millimetres = () => numeric({ precision: 5, scale: 2, mode: 'number' });
+
+const currencyDecimals = sql`case when ${among(sql`currency`, WHOLE_UNIT_CURRENCIES)} then 0 when ${among(sql`currency`, THREE_DECIMAL_CURRENCIES)} then 3 else 2 end`;
+
+export const listings = pgTable(
+  'listings',
+  {
+    id: uuid().primaryKey(),
+    sellerId: ownedBy(),
+    status: text({ enum: LISTING_STATUSES }).notNull().default('draft'),
+    pausedReason: text({ enum: PAUSE_REASONS }),
+    species: text().$type<Species>(),
+    variety: text().$type<Variety>(),
+    shape: text().$type<Shape>(),
+    carat: carats(),
+    pieces: integer().notNull().default(1),
+    lengthMm: millimetres(),
+    widthMm: millimetres(),
+    depthMm: millimetres(),
+    colour: text().$type<Colour>(),
+    clarity: text().$type<Clarity>(),
+    treatment: text({ enum: TREATMENTS }).notNull().default('unknown'),
+    treatmentNote: text(),
+    origin: text(),
+    locality: text(),
+    labGrown: boolean().notNull().default(false),
+    certLab: text().$type<Lab>(),
+    certNumber: text(),
+    certImageUrl: text(),
+    price: money(),
+    currency: text().notNull(),
+    priceOnRequest: boolean().notNull().default(false),
+    // Filters, sorts and statistics read only these two, so a price on request cannot leak.
+    askingPrice: money().generatedAlwaysAs(sql`case when not price_on_request then price end`),
+    askingPerCarat: numeric({ precision: 17, scale: 3, mode: 'number' }).generatedAlwaysAs(
+      sql`case when not price_on_request then round(price / nullif(carat, 0), ${currencyDecimals}) end`,
+    ),
+    market: text(),
+    stockNumber: text(),
+    photos: keyArray(),
+    publishedAt: instant(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    check('listings_status', among(table.status, LISTING_STATUSES)),
+    check('listings_treatment', among(table.treatment, TREATMENTS)),
+    check('listings_paused_reason', among(table.pausedReason, PAUSE_REASONS)),
+    check('listings_paused_has_reason', sql`(status = 'paused') = (paused_reason is not null)`),
+    check('listings_not_negative', sql`carat >= 0 and pieces >= 0 and price >= 0`),
+    check(
+      'listings_photo_limit',
+      sql`cardinality(photos) <= ${sql.raw(String(LIMITS.listingPhotos))}`,
+    ),
+    check(
+      'listings_complete_once_published',
+      sql`status = 'draft' or (num_nulls(species, shape, carat, colour, clarity, market, published_at) = 0 and carat > 0 and pieces >= 1 and cardinality(photos) >= 1 and (price_on_request or coalesce(price, 0) > 0) and (cert_number is null or cert_lab is not null))`,
+    ),
+    uniqueIndex('listings_stock_number').on(table.sellerId, sql`lower(${table.stockNumber})`),
+    index('listings_seller').on(table.sellerId, table.status, table.createdAt, table.id),
+  ],
+);
+
+export type ListingRow = typeof listings.$inferSelect;

@@ -1,0 +1,94 @@
+import { and, eq } from 'drizzle-orm';
+
+import {
+  BLANK_LISTING,
+  draftSchema,
+  LISTING_STATUSES,
+  listingMoves,
+  publishSchema,
+  type ListingStatus,
+} from '@/domain/listing';
+import { keyOf, object, problem } from '@/domain/validation';
+import type { Context } from '@/server/platform/context';
+import { brokenConstraint, transaction } from '@/server/platform/database';
+import { defineQueue } from '@/server/platform/jobs';
+import { found, invalid, parse, Refusal } from '@/server/platform/refusal';
+
+import { updateAttachments } from './attachments';
+import { fieldsOf } from './reading';
+import { listings, type ListingRow } from './tables';
+
+/** Listings that were published, restored, or edited while on sale. Matching works this queue. */
+export const listingsOffered = defineQueue<{ listingIds: string[] }>('listings-offered');
+
+const statusSchema = object({ status: keyOf(LISTING_STATUSES) });
+
+async function lockOwnListing(tx: Context, sellerId: string, id: string): Promise<ListingRow> {
+  const own = and(eq(listings.id, id), eq(listings.sellerId, sellerId));
+  return found(await tx.db.select().from(listings).where(own).for('no key update'));
+}
+
+function moveTo(status: ListingStatus, row: ListingRow, now: Date): Partial<ListingRow> {
+  if (status === row.status) return {};
+  if (row.pausedReason === 'moderation') throw new Refusal(409, 'stock.refusals.under_moderation');
+  if (!listingMoves(row).includes(status))
+    throw new Refusal(409, 'stock.refusals.move_not_allowed');
+  return {
+    status,
+    pausedReason: status === 'paused' ? 'seller' : null,
+    publishedAt: row.publishedAt ?? now,
+  };
+}
+
+function explainConflict(error: unknown): never {
+  if (brokenConstraint(error) !== 'listings_stock_number') throw error;
+  throw invalid({ stockNumber: problem('problems.stockNumberTaken') });
+}
+
+/** Applies changes, which may include a new `status`. Nothing is stored if any is refused. */
+export function changeListing(
+  ctx: Context,
+  sellerId: string,
+  id: string,
+  changes: object,
+): Promise<void> {
+  return transaction(ctx, async (tx) => {
+    const row = await lockOwnListing(tx, sellerId, id);
+    const { status = row.status } = parse(statusSchema, changes);
+    const move = moveTo(status, row, tx.now());
+    const changed = { ...fieldsOf(row), ...changes };
+    const fields = status === 'draft' ? parse(draftSchema, changed) : parse(publishSchema, changed);
+    await tx.db
+      .update(listings)
+      .set({ ...fields, ...move, updatedAt: tx.now() })
+      .where(eq(listings.id, id))
+      .catch(explainConflict);
+    await updateAttachments(tx, sellerId, row, fields);
+    if (status === 'active') await listingsOffered.add(tx, { listingIds: [id] });
+  });
+}
+
+/** Creates a listing under the client's id. Sent again, it changes the same one. */
+export function saveListing(
+  ctx: Context,
+  sellerId: string,
+  id: string,
+  changes: object,
+): Promise<void> {
+  return transaction(ctx, async (tx) => {
+    await tx.db
+      .insert(listings)
+      .values({ ...BLANK_LISTING, id, sellerId, createdAt: tx.now(), updatedAt: tx.now() })
+      .onConflictDoNothing();
+    await changeListing(tx, sellerId, id, changes);
+  });
+}
+
+export function deleteDraft(ctx: Context, sellerId: string, id: string): Promise<void> {
+  return transaction(ctx, async (tx) => {
+    const row = await lockOwnListing(tx, sellerId, id);
+    if (row.status !== 'draft') throw new Refusal(409, 'stock.refusals.not_a_draft');
+    await tx.db.delete(listings).where(eq(listings.id, id));
+    await updateAttachments(tx, sellerId, row, BLANK_LISTING);
+  });
+}

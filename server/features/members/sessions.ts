@@ -1,0 +1,63 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { addDays } from 'date-fns';
+import { and, eq, gt } from 'drizzle-orm';
+
+import type { Context } from '@/server/platform/context';
+import type { Caller } from '@/server/platform/route';
+import { defineSignal } from '@/server/platform/signals';
+
+import { presentProfile, presentSubscription } from './present';
+import { profiles, sessions, subscriptions, users } from './tables';
+
+const SESSION_DAYS = 60;
+
+/**
+ * Sent when a member's sessions end or their standing changes. Their sockets are checked again:
+ * those that no longer pass are closed, and the rest are told to read `GET /me` anew.
+ */
+export const accessChanged = defineSignal<{ memberId: string }>('access-changed');
+
+const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
+
+export async function openSession(ctx: Context, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await ctx.db.insert(sessions).values({
+    userId,
+    tokenHash: hashToken(token),
+    createdAt: ctx.now(),
+    expiresAt: addDays(ctx.now(), SESSION_DAYS),
+  });
+  return token;
+}
+
+export async function endSession(ctx: Context, { id, sessionId }: Caller): Promise<void> {
+  await ctx.db.delete(sessions).where(eq(sessions.id, sessionId));
+  await accessChanged.send(ctx, { memberId: id });
+}
+
+export async function authenticate(ctx: Context, token: string): Promise<Caller | null> {
+  const [row] = await ctx.db
+    .select({
+      sessionId: sessions.id,
+      id: users.id,
+      email: users.email,
+      emailConfirmedAt: users.emailConfirmedAt,
+      profile: profiles,
+      subscription: subscriptions,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(profiles, eq(profiles.id, users.id))
+    .leftJoin(subscriptions, eq(subscriptions.profileId, users.id))
+    .where(and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, ctx.now())));
+  if (!row) return null;
+  return {
+    sessionId: row.sessionId,
+    id: row.id,
+    email: row.email,
+    emailConfirmed: row.emailConfirmedAt !== null,
+    profile: row.profile && presentProfile(row.profile),
+    subscription: row.subscription && presentSubscription(row.subscription, ctx.now()),
+  };
+}

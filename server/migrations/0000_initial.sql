@@ -1,0 +1,283 @@
+CREATE TABLE "events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" text NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"requirement_id" uuid,
+	"thread_id" uuid,
+	"actor_id" uuid NOT NULL,
+	"actor_country" text,
+	"actor_company_type" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	"day" date GENERATED ALWAYS AS (("at" at time zone 'UTC')::date) STORED NOT NULL,
+	CONSTRAINT "events_type" CHECK ("events"."type" in ('view', 'save', 'message', 'match'))
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id"),
+	CONSTRAINT "blocks_not_self" CHECK (blocker_id <> blocked_id)
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_id" uuid,
+	"client_id" text NOT NULL,
+	"text" text NOT NULL,
+	"photo_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"buyer_id" uuid,
+	"seller_id" uuid,
+	"listing_id" uuid,
+	"requirement_id" uuid,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"buyer_read_seq" integer DEFAULT 0 NOT NULL,
+	"seller_read_seq" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "threads_two_members" CHECK (buyer_id <> seller_id)
+);
+--> statement-breakpoint
+CREATE TABLE "requirements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"species" text NOT NULL,
+	"varieties" text[] DEFAULT '{}' NOT NULL,
+	"shapes" text[] DEFAULT '{}' NOT NULL,
+	"carat_min" numeric(6, 2) NOT NULL,
+	"carat_max" numeric(6, 2) NOT NULL,
+	"colours" text[] DEFAULT '{}' NOT NULL,
+	"clarities" text[] DEFAULT '{}' NOT NULL,
+	"treatments" text[] DEFAULT '{}' NOT NULL,
+	"origins" text[] DEFAULT '{}' NOT NULL,
+	"cert_labs" text[] DEFAULT '{}' NOT NULL,
+	"markets" text[] DEFAULT '{}' NOT NULL,
+	"lab_grown" boolean DEFAULT false NOT NULL,
+	"quantity" integer DEFAULT 1 NOT NULL,
+	"budget_min" numeric(15, 3),
+	"budget_max" numeric(15, 3),
+	"currency" text NOT NULL,
+	"deadline" date NOT NULL,
+	"time_zone" text NOT NULL,
+	"closes_at" timestamp (3) with time zone NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "requirements_status" CHECK ("requirements"."status" in ('open', 'fulfilled', 'closed', 'expired')),
+	CONSTRAINT "requirements_carat_order" CHECK (carat_min <= carat_max),
+	CONSTRAINT "requirements_budget_order" CHECK (budget_min <= budget_max),
+	CONSTRAINT "requirements_quantity" CHECK (quantity >= 1)
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"paused_reason" text,
+	"species" text,
+	"variety" text,
+	"shape" text,
+	"carat" numeric(6, 2),
+	"pieces" integer DEFAULT 1 NOT NULL,
+	"length_mm" numeric(5, 2),
+	"width_mm" numeric(5, 2),
+	"depth_mm" numeric(5, 2),
+	"colour" text,
+	"clarity" text,
+	"treatment" text DEFAULT 'unknown' NOT NULL,
+	"treatment_note" text,
+	"origin" text,
+	"locality" text,
+	"lab_grown" boolean DEFAULT false NOT NULL,
+	"cert_lab" text,
+	"cert_number" text,
+	"cert_image_url" text,
+	"price" numeric(15, 3),
+	"currency" text NOT NULL,
+	"price_on_request" boolean DEFAULT false NOT NULL,
+	"asking_price" numeric(15, 3) GENERATED ALWAYS AS (case when not price_on_request then price end) STORED,
+	"asking_per_carat" numeric(17, 3) GENERATED ALWAYS AS (case when not price_on_request then round(price / nullif(carat, 0), case when currency in ('BIF', 'CLP', 'DJF', 'GNF', 'ISK', 'JPY', 'KMF', 'KRW', 'PYG', 'RWF', 'UGX', 'VND', 'VUV', 'XAF', 'XOF', 'XPF') then 0 when currency in ('BHD', 'IQD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND') then 3 else 2 end) end) STORED,
+	"market" text,
+	"stock_number" text,
+	"photos" text[] DEFAULT '{}' NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "listings_status" CHECK ("listings"."status" in ('draft', 'active', 'paused', 'sold')),
+	CONSTRAINT "listings_treatment" CHECK ("listings"."treatment" in ('none', 'heat', 'oil', 'other', 'unknown')),
+	CONSTRAINT "listings_paused_reason" CHECK ("listings"."paused_reason" in ('seller', 'lapse', 'moderation')),
+	CONSTRAINT "listings_paused_has_reason" CHECK ((status = 'paused') = (paused_reason is not null)),
+	CONSTRAINT "listings_not_negative" CHECK (carat >= 0 and pieces >= 0 and price >= 0),
+	CONSTRAINT "listings_photo_limit" CHECK (cardinality(photos) <= 10),
+	CONSTRAINT "listings_complete_once_published" CHECK (status = 'draft' or (num_nulls(species, shape, carat, colour, clarity, market, published_at) = 0 and carat > 0 and pieces >= 1 and cardinality(photos) >= 1 and (price_on_request or coalesce(price, 0) > 0) and (cert_number is null or cert_lab is not null)))
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"display_name" text NOT NULL,
+	"company_name" text NOT NULL,
+	"company_type" text NOT NULL,
+	"country" text NOT NULL,
+	"phone" text NOT NULL,
+	"verification_status" text DEFAULT 'pending' NOT NULL,
+	"rejection_reason" text,
+	"seller_status" text DEFAULT 'none' NOT NULL,
+	"is_reviewer" boolean DEFAULT false NOT NULL,
+	"active_role" text DEFAULT 'buyer' NOT NULL,
+	"specialties" text[] DEFAULT '{}' NOT NULL,
+	"markets" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "profiles_company_type" CHECK ("profiles"."company_type" in ('manufacturer', 'dealer', 'trader', 'jewelry_house', 'designer', 'buyer')),
+	CONSTRAINT "profiles_verification_status" CHECK ("profiles"."verification_status" in ('pending', 'approved', 'rejected')),
+	CONSTRAINT "profiles_seller_status" CHECK ("profiles"."seller_status" in ('none', 'pending', 'approved', 'rejected')),
+	CONSTRAINT "profiles_active_role" CHECK ("profiles"."active_role" in ('buyer', 'seller')),
+	CONSTRAINT "profiles_country" CHECK ("profiles"."country" ~ '^[A-Z]{2}$')
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"profile_id" uuid PRIMARY KEY NOT NULL,
+	"plan" text NOT NULL,
+	"active" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_plan" CHECK ("subscriptions"."plan" in ('buyer', 'pro'))
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text,
+	"email_confirmed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"subject" jsonb NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "responses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"requirement_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"offered_price" numeric(15, 3),
+	"currency" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"status" text DEFAULT 'sent' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "responses_status" CHECK ("responses"."status" in ('sent', 'accepted', 'declined', 'withdrawn')),
+	CONSTRAINT "responses_price" CHECK (offered_price > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "verification_docs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"file_url" text NOT NULL,
+	"reference" text,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason" text,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "verification_docs_kind" CHECK ("verification_docs"."kind" in ('business', 'seller')),
+	CONSTRAINT "verification_docs_status" CHECK ("verification_docs"."status" in ('pending', 'approved', 'rejected'))
+);
+--> statement-breakpoint
+CREATE TABLE "saved_listings" (
+	"profile_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_listings_profile_id_listing_id_pk" PRIMARY KEY("profile_id","listing_id")
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"purpose" text NOT NULL,
+	"reader_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"unattached_since" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "uploads_purpose" CHECK ("uploads"."purpose" in ('listing', 'certificate', 'verification', 'message'))
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_profiles_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_profiles_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_profiles_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_buyer_id_profiles_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_requirement_id_requirements_id_fk" FOREIGN KEY ("requirement_id") REFERENCES "public"."requirements"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requirements" ADD CONSTRAINT "requirements_buyer_id_profiles_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "responses" ADD CONSTRAINT "responses_requirement_id_requirements_id_fk" FOREIGN KEY ("requirement_id") REFERENCES "public"."requirements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "responses" ADD CONSTRAINT "responses_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "responses" ADD CONSTRAINT "responses_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verification_docs" ADD CONSTRAINT "verification_docs_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verification_docs" ADD CONSTRAINT "verification_docs_decided_by_profiles_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "events_one_view" ON "events" USING btree ("listing_id","actor_id","day") WHERE type = 'view';--> statement-breakpoint
+CREATE UNIQUE INDEX "events_one_save" ON "events" USING btree ("listing_id","actor_id") WHERE type = 'save';--> statement-breakpoint
+CREATE UNIQUE INDEX "events_one_thread" ON "events" USING btree ("thread_id") WHERE type = 'message';--> statement-breakpoint
+CREATE UNIQUE INDEX "events_one_match" ON "events" USING btree ("requirement_id","listing_id") WHERE type = 'match';--> statement-breakpoint
+CREATE INDEX "events_seller_day" ON "events" USING btree ("seller_id","day","listing_id","type");--> statement-breakpoint
+CREATE INDEX "events_listing_day" ON "events" USING btree ("listing_id","day");--> statement-breakpoint
+CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_seq" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_id" ON "messages" USING btree ("sender_id","thread_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_listing" ON "threads" USING btree ("listing_id","buyer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_requirement" ON "threads" USING btree ("requirement_id","seller_id");--> statement-breakpoint
+CREATE INDEX "threads_buyer" ON "threads" USING btree ("buyer_id");--> statement-breakpoint
+CREATE INDEX "threads_seller" ON "threads" USING btree ("seller_id");--> statement-breakpoint
+CREATE INDEX "requirements_buyer" ON "requirements" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requirements_open" ON "requirements" USING btree ("species","carat_min","carat_max") WHERE status = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "listings_stock_number" ON "listings" USING btree ("seller_id",lower("stock_number"));--> statement-breakpoint
+CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_due" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."active";--> statement-breakpoint
+CREATE INDEX "notices_profile" ON "notices" USING btree ("profile_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "responses_one_per_seller" ON "responses" USING btree ("requirement_id","seller_id");--> statement-breakpoint
+CREATE INDEX "responses_seller" ON "responses" USING btree ("seller_id");--> statement-breakpoint
+CREATE INDEX "responses_listing" ON "responses" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "verification_docs_profile" ON "verification_docs" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "saved_listings_listing" ON "saved_listings" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "uploads_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "uploads_unattached" ON "uploads" USING btree ("unattached_since");
