@@ -1,0 +1,4 @@
+/** Mounted while a member is signed in. */
+export function NoticeListener() {
+  return null;
+}

@@ -1,0 +1,30 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+
+import { SessionGuard } from '@/components/access/SessionGuard';
+import { LiveConnection } from '@/components/chat/LiveConnection';
+import { NoticeListener } from '@/components/notices/NoticeListener';
+import { Toaster } from '@/components/ui';
+import { useIsSignedIn } from '@/hooks/useMe';
+import { useColours, useScheme } from '@/hooks/useTheme';
+
+export function RootNavigator() {
+  const isDark = useScheme() === 'dark';
+  const base = isDark ? DarkTheme : DefaultTheme;
+  const isSignedIn = useIsSignedIn();
+  const { page } = useColours();
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <SessionGuard forGuests={route.name.startsWith('(auth)')}>{children}</SessionGuard>
+        )}
+      />
+      {isSignedIn && <LiveConnection />}
+      {isSignedIn && <NoticeListener />}
+      <Toaster />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,101 @@
+import { selectionAsync } from 'expo-haptics';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles, useIsWide } from '@/hooks/useTheme';
+
+import { Wordmark } from './Wordmark';
+
+const TABS = [
+  { name: 'discover', icon: 'diamond' },
+  { name: 'finder', icon: 'locate' },
+  { name: 'messages', icon: 'chatbubbles' },
+  { name: 'seller', icon: 'storefront' },
+  { name: 'account', icon: 'person-circle' },
+] as const;
+
+/** The five tabs: along the bottom of a phone, and as a side rail in a wide window. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isRail = useIsWide();
+  const current = state.routes[state.index];
+
+  function open(name: string) {
+    const route = state.routes.find((one) => one.name === name);
+    if (!route) return;
+    if (Platform.OS === 'ios') void selectionAsync();
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (route !== current) navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View
+      style={
+        isRail
+          ? [styles.rail, { paddingTop: insets.top, marginLeft: insets.left }]
+          : [styles.bar, { paddingBottom: insets.bottom }]
+      }
+    >
+      {isRail && (
+        <View style={styles.wordmark}>
+          <Wordmark />
+        </View>
+      )}
+      <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
+        {TABS.map(({ name, icon }) => {
+          const selected = name === current?.name;
+          const ink = selected ? 'brand' : 'secondary';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => open(name)}
+              style={isRail ? [styles.railTab, selected && styles.railSelected] : styles.barTab}
+            >
+              <Icon name={selected ? icon : `${icon}-outline`} size={24} colour={ink} />
+              <Text
+                colour={ink}
+                weight={selected ? 'bold' : 'medium'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={!isRail && styles.barLabel}
+              >
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  bar: { borderTopWidth: 1, borderTopColor: colours.border, backgroundColor: colours.card },
+  barTabs: { flexDirection: 'row' },
+  barTab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  barLabel: { fontSize: 11, lineHeight: 16 },
+  rail: {
+    width: 208,
+    paddingHorizontal: SPACE.between,
+    borderRightWidth: 1,
+    borderRightColor: colours.border,
+    backgroundColor: colours.card,
+  },
+  wordmark: { padding: SPACE.between, marginBottom: SPACE.between },
+  railTabs: { gap: SPACE.tight },
+  railTab: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.between,
+    paddingHorizontal: SPACE.between,
+    borderRadius: RADIUS.card,
+  },
+  railSelected: { backgroundColor: colours.brandTint },
+}));

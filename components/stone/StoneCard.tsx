@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Row, Text, Touchable } from '@/components/ui';
+import { RADIUS, SHADOWS, SPACE } from '@/constants/theme';
+import type { Listing } from '@/domain/listing';
+import { useStoneText, type Stone } from '@/hooks/useStoneText';
+import { themedStyles } from '@/hooks/useTheme';
+import { useVocabulary } from '@/hooks/useVocabulary';
+
+import { StonePhoto } from './StonePhoto';
+
+/** A card with nothing to press, as the editor previews it. */
+export function StoneFace({ stone }: { stone: Stone }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const text = useStoneText();
+  const { term } = useVocabulary();
+  const lot = text.lot(stone);
+  return (
+    <View style={styles.card}>
+      <View>
+        <StonePhoto fileUrl={stone.photos[0]} style={styles.photo} />
+        <View style={styles.badges}>
+          {stone.certLab && <Badge solid tone="green" label={term('certLab', stone.certLab)} />}
+          {stone.labGrown && <Badge solid tone="orange" label={t('common.labGrown')} />}
+        </View>
+        {!!lot && <Badge solid label={lot} style={styles.lot} />}
+      </View>
+      <View style={styles.words}>
+        <Text variant="label">{text.title(stone)}</Text>
+        <Text variant="caption" colour="secondary">
+          {text.look(stone)}
+        </Text>
+        <Text variant="caption" colour="secondary">
+          {text.provenance(stone)}
+        </Text>
+        <Row spread wrap align="baseline" gap={SPACE.tight} style={styles.prices}>
+          <Text variant="row" weight="bold" colour="brand">
+            {text.price(stone)}
+          </Text>
+          <Text variant="caption" colour="secondary">
+            {text.perCarat(stone)}
+          </Text>
+        </Row>
+      </View>
+    </View>
+  );
+}
+
+export const StoneCard = memo(function StoneCard({ listing }: { listing: Listing }) {
+  const styles = useStyles();
+  return (
+    <Touchable role="link" onPress={() => router.push(`/stone/${listing.id}`)} style={styles.link}>
+      <StoneFace stone={listing} />
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((colours) => ({
+  link: { flexGrow: 1, borderRadius: RADIUS.card },
+  card: {
+    flexGrow: 1,
+    borderRadius: RADIUS.card,
+    backgroundColor: colours.card,
+    boxShadow: SHADOWS.card,
+  },
+  photo: {
+    width: '100%',
+    aspectRatio: 1.05,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  badges: { position: 'absolute', top: SPACE.small, left: SPACE.small, gap: SPACE.tight },
+  lot: { position: 'absolute', bottom: SPACE.small, left: SPACE.small },
+  words: { flexGrow: 1, gap: 1, padding: 10 },
+  prices: { marginTop: 'auto', paddingTop: SPACE.tight },
+}));

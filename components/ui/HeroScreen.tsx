@@ -1,0 +1,88 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused, type Href } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view';
+
+import { GRADIENTS, RADIUS, SPACE } from '@/constants/theme';
+import { usePageTitle } from '@/hooks/usePageTitle';
+import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { BackButton } from './BackButton';
+import { Icon, type IconName } from './Icon';
+import { centred } from './Layout';
+import { Text } from './Text';
+
+interface HeroScreenProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  children: ReactNode;
+  back?: Href;
+  /** More inside the gradient, under the subtitle. */
+  heroContent?: ReactNode;
+}
+
+/** The frame of sign-in, onboarding and the paywall. */
+export function HeroScreen({
+  icon,
+  title,
+  subtitle,
+  children,
+  back,
+  heroContent,
+}: HeroScreenProps) {
+  const styles = useStyles();
+  const { top, bottom } = useScreenInsets();
+  const isFocused = useIsFocused();
+  usePageTitle(title);
+  return (
+    <KeyboardAwareScrollView
+      enableOnAndroid
+      keyboardShouldPersistTaps="handled"
+      style={styles.page}
+      contentContainerStyle={{ paddingBottom: bottom }}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <LinearGradient
+        colors={GRADIENTS.hero}
+        start={[0, 0]}
+        end={[1, 1]}
+        style={[styles.hero, { paddingTop: top }]}
+      >
+        <View style={[styles.heroWords, centred('narrow')]}>
+          <Icon name={icon} size={60} colour="onFill" />
+          <Text variant="hero" role="heading" colour="onFill" align="center">
+            {title}
+          </Text>
+          <Text weight="medium" colour="onFill" align="center">
+            {subtitle}
+          </Text>
+          {heroContent}
+        </View>
+        {!!back && (
+          <View style={[styles.back, { top: top + SPACE.small }]}>
+            <BackButton fallback={back} colour="onFill" />
+          </View>
+        )}
+      </LinearGradient>
+      <View style={[styles.content, centred('narrow')]}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  page: { flex: 1, backgroundColor: colours.page },
+  hero: { borderBottomLeftRadius: RADIUS.hero, borderBottomRightRadius: RADIUS.hero },
+  heroWords: {
+    alignItems: 'center',
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.section,
+    paddingTop: 48,
+    paddingBottom: 40,
+  },
+  back: { position: 'absolute', left: SPACE.small },
+  content: { gap: SPACE.gutter, padding: SPACE.section },
+}));

@@ -1,0 +1,141 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+import { foldText } from '@/domain/text';
+import { themedStyles } from '@/hooks/useTheme';
+import type { Option } from '@/hooks/useVocabulary';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { TextField } from './TextField';
+import { Touchable } from './Touchable';
+
+const SEARCH_FROM = 12;
+
+export interface OptionSheetProps<Value extends string> {
+  visible: boolean;
+  title: string;
+  options: (Option<Value> & { note?: string })[];
+  selected: readonly Value[];
+  onChange(selected: Value[]): void;
+  onClose(): void;
+  /** Without it, a choice closes the sheet. */
+  multiple?: boolean;
+}
+
+/** One or several choices from a list, which can be searched when it is long. */
+export function OptionSheet<Value extends string>({
+  visible,
+  title,
+  options,
+  selected,
+  onChange,
+  onClose,
+  multiple,
+}: OptionSheetProps<Value>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [typed, setTyped] = useState('');
+  const searchable = options.length >= SEARCH_FROM;
+  const wanted = foldText(typed.trim());
+  const matching = wanted
+    ? options.filter(
+        ({ label, value }) => foldText(label).includes(wanted) || foldText(value) === wanted,
+      )
+    : options;
+  const [on, off] = multiple
+    ? (['checkbox', 'square-outline'] as const)
+    : (['radio-button-on', 'radio-button-off'] as const);
+
+  function close() {
+    setTyped('');
+    onClose();
+  }
+
+  function choose(value: Value) {
+    if (multiple)
+      return onChange(
+        selected.includes(value) ? selected.filter((one) => one !== value) : [...selected, value],
+      );
+    onChange([value]);
+    close();
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title={title}
+      onClose={close}
+      tall={searchable}
+      scroll={false}
+      footer={multiple && <Button label={t('common.done')} onPress={close} />}
+    >
+      {searchable && (
+        <TextField
+          hideLabel
+          label={t('common.search')}
+          icon="search"
+          autoCorrect={false}
+          value={typed}
+          onChange={setTyped}
+          style={styles.search}
+        />
+      )}
+      <FlatList
+        data={matching}
+        extraData={selected}
+        initialNumToRender={20}
+        keyExtractor={({ value }) => value}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <Text colour="secondary" align="center" style={styles.search}>
+            {t('common.noOptions', { text: typed })}
+          </Text>
+        }
+        renderItem={({ item: { value, label, note } }) => {
+          const checked = selected.includes(value);
+          return (
+            <Touchable
+              role={multiple ? 'checkbox' : 'radio'}
+              aria-checked={checked}
+              aria-label={note ? `${label}, ${note}` : label}
+              onPress={() => choose(value)}
+              style={styles.option}
+            >
+              <Icon
+                name={checked ? on : off}
+                size={22}
+                colour={checked ? 'brand' : 'placeholder'}
+              />
+              <Text weight={checked ? 'semibold' : 'regular'} style={styles.label}>
+                {label}
+              </Text>
+              <Text variant="small" colour="secondary">
+                {note}
+              </Text>
+            </Touchable>
+          );
+        }}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  search: { marginHorizontal: SPACE.gutter, marginVertical: SPACE.between },
+  list: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  option: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.between,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.inset,
+  },
+  label: { flex: 1 },
+}));

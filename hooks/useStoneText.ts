@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Listing, ListingFields } from '@/domain/listing';
+
+import { useFormat } from './useFormat';
+import { useVocabulary } from './useVocabulary';
+
+/** Enough of a listing to describe it, so that the editor can preview one that is not saved. */
+export type Stone = ListingFields & Pick<Listing, 'pricePerCarat'>;
+
+export const dotted = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+/** The lines by which a stone is described, the same on every screen. */
+export function useStoneText() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { term, country } = useVocabulary();
+
+  const withWeight = (carat: number | null, name: string) =>
+    carat ? t('common.stoneTitle', { carat: format.carat(carat), name }) : name;
+
+  /** "3.04 ct Sapphire" */
+  const title = ({ carat, species }: Pick<Stone, 'carat' | 'species'>) =>
+    withWeight(carat, species ? term('species', species) : t('common.untitledStone'));
+
+  return {
+    title,
+    /** "3.04 ct Royal blue Sapphire" */
+    fullTitle({ carat, species, variety }: Pick<Stone, 'carat' | 'species' | 'variety'>) {
+      if (!species || !variety) return title({ carat, species });
+      const names = { species: term('species', species), variety: term('variety', variety) };
+      return withWeight(carat, t('common.varietyOfSpecies', names));
+    },
+    /** "Cushion · Royal blue", "Oval · Orange · Padparadscha", "Round · E · VS1" */
+    look({ species, shape, colour, variety, clarity }: Stone) {
+      const showsColour = colour && !variety?.split('_').includes(colour);
+      return dotted(
+        shape && term('shape', shape),
+        showsColour && term('colour', colour),
+        variety && term('variety', variety),
+        species === 'diamond' && clarity && term('clarity', clarity),
+      );
+    },
+    /** "Untreated · Sri Lanka". Kashmir is priced as an origin of its own, so it stands for India. */
+    provenance: ({ treatment, origin, locality }: Stone) =>
+      dotted(
+        term('treatment', treatment),
+        origin && !/kashmir/i.test(locality ?? '') ? country(origin) : locality,
+      ),
+    /** "Pair · avg 1.20 ct", or null for a single stone. */
+    lot({ pieces, carat }: Pick<Stone, 'pieces' | 'carat'>) {
+      if (!(pieces > 1)) return null;
+      const count = pieces === 2 ? term('lot', 'pair') : t('common.pieces', { pieces });
+      return dotted(count, !!carat && t('common.average', { carat: format.carat(carat / pieces) }));
+    },
+    price({ price, priceOnRequest, currency }: Stone) {
+      if (priceOnRequest) return t('common.onRequest');
+      return price ? format.money(price, currency) : null;
+    },
+    perCarat: ({ pricePerCarat, priceOnRequest, currency }: Stone) =>
+      pricePerCarat && !priceOnRequest ? format.perCarat(pricePerCarat, currency) : null,
+  };
+}

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { COUNTRIES, countryName } from '@/domain/vocabulary';
+import { TEXTS } from '@/locales';
+
+import { useLanguage } from './useFormat';
+
+type Terms = typeof TEXTS.en.vocabulary;
+export type TermKind = keyof Terms;
+export type Term<Kind extends TermKind> = keyof Terms[Kind] & string;
+
+export interface Option<Value extends string = string> {
+  value: Value;
+  label: string;
+}
+
+/** The trade's stable keys, in the member's language. */
+export function useVocabulary() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return useMemo(() => {
+    const term = <Kind extends TermKind>(kind: Kind, key: Term<Kind>): string =>
+      t(['vocabulary', kind, key].join('.'), { defaultValue: String(key) });
+    const country = (code: string) => countryName(code, language);
+    return {
+      term,
+      country,
+      options: <Kind extends TermKind, Key extends Term<Kind>>(kind: Kind, keys: readonly Key[]) =>
+        keys.map((value): Option<Key> => ({ value, label: term(kind, value) })),
+      countryOptions(): Option[] {
+        const collator = new Intl.Collator(language);
+        return COUNTRIES.map((value) => ({ value, label: country(value) })).sort((a, b) =>
+          collator.compare(a.label, b.label),
+        );
+      },
+    };
+  }, [t, language]);
+}
