@@ -1,0 +1,4 @@
+import type { Cast } from './members';
+import type { Timeline } from './timeline';
+
+export async function seedConversations(_timeline: Timeline, _cast: Cast): Promise<void> {}
