@@ -1,0 +1,4 @@
+import { exportApp } from '@/scripts/expo';
+import { runCommand } from '@/server/platform/setupError';
+
+runCommand(() => exportApp('dev', 'dev/dist', ['--platform', 'web']));

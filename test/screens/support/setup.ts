@@ -1,0 +1,32 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { jest } from '@jest/globals';
+
+// Hermes has none of these.
+for (const part of [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'Segmenter',
+  'supportedValuesOf',
+]) {
+  delete Intl[part];
+}
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
