@@ -26,7 +26,9 @@ export interface Profile {
   companyName: string;
   companyType: CompanyType;
   country: string;
+  /** In E.164 form. */
   phone: string;
+  phoneConfirmed: boolean;
   verificationStatus: VerificationStatus;
   rejectionReason: string | null;
   sellerStatus: SellerStatus;
@@ -48,6 +50,8 @@ export interface Me {
   id: string;
   email: string;
   emailConfirmed: boolean;
+  /** False for someone who signs in only by code. */
+  hasPassword: boolean;
   profile: Profile | null;
   subscription: Subscription | null;
 }

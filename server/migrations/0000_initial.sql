@@ -127,6 +127,7 @@ CREATE TABLE "profiles" (
 	"company_type" text NOT NULL,
 	"country" text NOT NULL,
 	"phone" text NOT NULL,
+	"phone_confirmed" boolean DEFAULT false NOT NULL,
 	"verification_status" text DEFAULT 'pending' NOT NULL,
 	"rejection_reason" text,
 	"seller_status" text DEFAULT 'none' NOT NULL,
@@ -271,6 +272,7 @@ CREATE INDEX "requirements_buyer" ON "requirements" USING btree ("buyer_id","cre
 CREATE INDEX "requirements_open" ON "requirements" USING btree ("species","carat_min","carat_max") WHERE status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_stock_number" ON "listings" USING btree ("seller_id",lower("stock_number"));--> statement-breakpoint
 CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "profiles_company_name" ON "profiles" USING btree (lower("company_name"));--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_due" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."active";--> statement-breakpoint
 CREATE INDEX "notices_profile" ON "notices" USING btree ("profile_id","created_at","id");--> statement-breakpoint

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import { addDays } from 'date-fns';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 
 import type { Context } from '@/server/platform/context';
 import type { Caller } from '@/server/platform/route';
@@ -36,6 +36,21 @@ export async function endSession(ctx: Context, { id, sessionId }: Caller): Promi
   await accessChanged.send(ctx, { memberId: id });
 }
 
+/** Signs a member out everywhere, or everywhere but in one session. */
+export async function endSessions(ctx: Context, userId: string, keptId?: string): Promise<void> {
+  const others = keptId ? ne(sessions.id, keptId) : undefined;
+  await ctx.db.delete(sessions).where(and(eq(sessions.userId, userId), others));
+  await accessChanged.send(ctx, { memberId: userId });
+}
+
+export async function forgetExpiredSessions(ctx: Context): Promise<void> {
+  const expired = await ctx.db
+    .delete(sessions)
+    .where(lte(sessions.expiresAt, ctx.now()))
+    .returning({ memberId: sessions.userId });
+  for (const member of expired) await accessChanged.send(ctx, member);
+}
+
 export async function authenticate(ctx: Context, token: string): Promise<Caller | null> {
   const [row] = await ctx.db
     .select({
@@ -43,6 +58,7 @@ export async function authenticate(ctx: Context, token: string): Promise<Caller 
       id: users.id,
       email: users.email,
       emailConfirmedAt: users.emailConfirmedAt,
+      hasPassword: sql<boolean>`${users.passwordHash} is not null`,
       profile: profiles,
       subscription: subscriptions,
     })
@@ -57,6 +73,7 @@ export async function authenticate(ctx: Context, token: string): Promise<Caller 
     id: row.id,
     email: row.email,
     emailConfirmed: row.emailConfirmedAt !== null,
+    hasPassword: row.hasPassword,
     profile: row.profile && presentProfile(row.profile),
     subscription: row.subscription && presentSubscription(row.subscription, ctx.now()),
   };

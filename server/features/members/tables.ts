@@ -44,6 +44,7 @@ export const profiles = pgTable(
     companyType: text({ enum: COMPANY_TYPES }).notNull(),
     country: text().notNull(),
     phone: text().notNull(),
+    phoneConfirmed: boolean().notNull().default(false),
     verificationStatus: text({ enum: VERIFICATION_STATUSES }).notNull().default('pending'),
     rejectionReason: text(),
     sellerStatus: text({ enum: SELLER_STATUSES }).notNull().default('none'),
@@ -59,6 +60,7 @@ export const profiles = pgTable(
     check('profiles_seller_status', among(table.sellerStatus, SELLER_STATUSES)),
     check('profiles_active_role', among(table.activeRole, ROLES)),
     check('profiles_country', sql`${table.country} ~ '^[A-Z]{2}$'`),
+    index('profiles_company_name').on(sql`lower(${table.companyName})`),
   ],
 );
 
