@@ -14,3 +14,6 @@ export const LABS = [
   'ngja', 'ica_gemlab', 'bellerophon', 'c_dunaigre', 'dsef', 'other',
 ] as const;
 export type Lab = (typeof LABS)[number];
+
+export const LOTS = ['single', 'pair', 'parcel'] as const;
+export type Lot = (typeof LOTS)[number];

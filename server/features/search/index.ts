@@ -1,6 +1,6 @@
 import { and, eq, gte, inArray, lte } from 'drizzle-orm';
 
-import type { SearchPage } from '@/domain/search/filters';
+import type { SearchPage } from '@/domain/search/types';
 import { decimal, keyList, object } from '@/domain/validation';
 import { MAX_CARAT, SPECIES } from '@/domain/vocabulary';
 import { onSale, presentListing, selectListings } from '@/server/features/listings/reading';
