@@ -3,8 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SaveButton } from '@/components/saved/SaveButton';
 import { Badge, Row, Text, Touchable } from '@/components/ui';
-import { RADIUS, SHADOWS, SPACE } from '@/constants/theme';
+import { RADIUS, SHADOWS, SPACE, TOUCH_TARGET } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
 import { useStoneText, type Stone } from '@/hooks/useStoneText';
 import { themedStyles } from '@/hooks/useTheme';
@@ -13,7 +14,7 @@ import { useVocabulary } from '@/hooks/useVocabulary';
 import { StonePhoto } from './StonePhoto';
 
 /** A card with nothing to press, as the editor previews it. */
-export function StoneFace({ stone }: { stone: Stone }) {
+export function StoneFace({ stone, gone }: { stone: Stone; gone?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const text = useStoneText();
@@ -22,7 +23,7 @@ export function StoneFace({ stone }: { stone: Stone }) {
   return (
     <View style={styles.card}>
       <View>
-        <StonePhoto fileUrl={stone.photos[0]} style={styles.photo} />
+        <StonePhoto fileUrl={stone.photos[0]} style={[styles.photo, gone && styles.faded]} />
         <View style={styles.badges}>
           {stone.certLab && <Badge solid tone="green" label={term('certLab', stone.certLab)} />}
           {stone.labGrown && <Badge solid tone="orange" label={t('common.labGrown')} />}
@@ -38,24 +39,44 @@ export function StoneFace({ stone }: { stone: Stone }) {
           {text.provenance(stone)}
         </Text>
         <Row spread wrap align="baseline" gap={SPACE.tight} style={styles.prices}>
-          <Text variant="row" weight="bold" colour="brand">
-            {text.price(stone)}
-          </Text>
-          <Text variant="caption" colour="secondary">
-            {text.perCarat(stone)}
-          </Text>
+          {gone ? (
+            <Text variant="label" colour="secondary">
+              {t('common.gone')}
+            </Text>
+          ) : (
+            <>
+              <Text variant="row" weight="bold" colour="brand">
+                {text.price(stone)}
+              </Text>
+              <Text variant="caption" colour="secondary">
+                {text.perCarat(stone)}
+              </Text>
+            </>
+          )}
         </Row>
       </View>
     </View>
   );
 }
 
+/** The heart lies beside the link, not inside it, so that each is a control of its own. */
 export const StoneCard = memo(function StoneCard({ listing }: { listing: Listing }) {
   const styles = useStyles();
   return (
-    <Touchable role="link" onPress={() => router.push(`/stone/${listing.id}`)} style={styles.link}>
-      <StoneFace stone={listing} />
-    </Touchable>
+    <View style={styles.link}>
+      {listing.status === 'active' ? (
+        <Touchable
+          role="link"
+          onPress={() => router.push(`/stone/${listing.id}`)}
+          style={styles.link}
+        >
+          <StoneFace stone={listing} />
+        </Touchable>
+      ) : (
+        <StoneFace gone stone={listing} />
+      )}
+      <SaveButton small listingId={listing.id} style={styles.heart} />
+    </View>
   );
 });
 
@@ -73,7 +94,15 @@ const useStyles = themedStyles((colours) => ({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
-  badges: { position: 'absolute', top: SPACE.small, left: SPACE.small, gap: SPACE.tight },
+  faded: { opacity: 0.4 },
+  heart: { position: 'absolute', top: 2, right: 2 },
+  badges: {
+    position: 'absolute',
+    top: SPACE.small,
+    left: SPACE.small,
+    right: TOUCH_TARGET,
+    gap: SPACE.tight,
+  },
   lot: { position: 'absolute', bottom: SPACE.small, left: SPACE.small },
   words: { flexGrow: 1, gap: 1, padding: 10 },
   prices: { marginTop: 'auto', paddingTop: SPACE.tight },
