@@ -8,7 +8,7 @@ const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'api', 'utils', 'cons
 // prettier-ignore
 const FEATURES = [
   'operations', 'members', 'uploads', 'blocking', 'auth', 'listings', 'activity', 'saved', 'search',
-  'finder', 'notifications', 'matching', 'chat', 'socket', 'offers', 'analytics', 'imports',
+  'stock', 'finder', 'notifications', 'matching', 'chat', 'socket', 'offers', 'analytics', 'imports',
   'billing', 'reviews', 'moderation', 'account',
 ];
 

@@ -30,15 +30,23 @@ export function useForm<Values extends FormikValues, Input>({
       const problems = checked.ok ? [] : Object.entries(checked.problems);
       return Object.fromEntries(problems.map(([name, problem]) => [name, wordProblem(problem)]));
     },
-    async onSubmit(values) {
-      setRefused(undefined);
-      try {
-        await onSubmit(schema.validateSync(toInput(values), { stripUnknown: true }), values);
-      } catch (error) {
-        setRefused({ failure: asFailure(error), values });
-      }
-    },
+    onSubmit: (values) =>
+      attempt(
+        () => onSubmit(schema.validateSync(toInput(values), { stripUnknown: true }), values),
+        values,
+      ),
   });
+
+  async function attempt(work: () => Promise<unknown>, values: Values): Promise<boolean> {
+    setRefused(undefined);
+    try {
+      await work();
+      return true;
+    } catch (error) {
+      setRefused({ failure: asFailure(error), values });
+      return false;
+    }
+  }
 
   function errorOf(name: keyof Values & string): string | undefined {
     const { touched, error } = formik.getFieldMeta(name);
@@ -52,6 +60,8 @@ export function useForm<Values extends FormikValues, Input>({
   return {
     ...formik,
     failure: refused?.failure,
+    /** Runs a save that needs no valid form, such as a draft's, and shows its failure here. */
+    attempt: (work: () => Promise<unknown>) => attempt(work, formik.values),
     submit() {
       if (!formik.isSubmitting) void formik.submitForm();
     },

@@ -2,13 +2,13 @@ import Toast from 'react-native-toast-message';
 
 export type ToastTone = 'success' | 'error' | 'info';
 
+// A sheet has its own toaster, which would take the toast with it if the sheet is just closing.
+const AFTER_CLOSING_MS = 50;
+
 export function toast(message: string, tone: ToastTone = 'success', onPress?: () => void): void {
-  Toast.show({
-    type: tone,
-    text1: message,
-    onPress() {
-      Toast.hide();
-      onPress?.();
-    },
-  });
+  function press() {
+    Toast.hide();
+    onPress?.();
+  }
+  setTimeout(() => Toast.show({ type: tone, text1: message, onPress: press }), AFTER_CLOSING_MS);
 }

@@ -21,6 +21,8 @@ interface HeroScreenProps {
   subtitle: string;
   children: ReactNode;
   back?: Href;
+  /** A lower gradient, for screens with much below it. */
+  compact?: boolean;
   /** More inside the gradient, under the subtitle. */
   heroContent?: ReactNode;
 }
@@ -32,6 +34,7 @@ export function HeroScreen({
   subtitle,
   children,
   back,
+  compact,
   heroContent,
 }: HeroScreenProps) {
   const styles = useStyles();
@@ -52,9 +55,9 @@ export function HeroScreen({
         end={[1, 1]}
         style={[styles.hero, { paddingTop: top }]}
       >
-        <View style={[styles.heroWords, centred('narrow')]}>
-          <Icon name={icon} size={60} colour="onFill" />
-          <Text variant="hero" role="heading" colour="onFill" align="center">
+        <View style={[styles.heroWords, compact && styles.compact, centred('narrow')]}>
+          <Icon name={icon} size={compact ? 40 : 60} colour="onFill" />
+          <Text variant={compact ? 'figure' : 'hero'} role="heading" colour="onFill" align="center">
             {title}
           </Text>
           <Text weight="medium" colour="onFill" align="center">
@@ -83,6 +86,7 @@ const useStyles = themedStyles((colours) => ({
     paddingTop: 48,
     paddingBottom: 40,
   },
+  compact: { paddingTop: SPACE.section, paddingBottom: SPACE.section },
   back: { position: 'absolute', left: SPACE.small },
   content: { gap: SPACE.gutter, padding: SPACE.section },
 }));

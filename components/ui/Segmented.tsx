@@ -11,7 +11,7 @@ export interface ChoiceProps<Value, Extra = unknown> {
   label: string;
   options: ({ value: Value; label: string } & Extra)[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Equal-width choices on one track. */

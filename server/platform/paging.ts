@@ -1,4 +1,4 @@
-import { desc, sql, type SQL } from 'drizzle-orm';
+import { asc, desc, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
 import { LIMITS } from '@/domain/limits';
@@ -45,23 +45,28 @@ const timePosition = object({
   id: uuid().required(),
 });
 
-/** The parts of a query that pages newest first, by a time column and a UUID. */
-export function newestFirst(query: unknown, at: AnyPgColumn | SQL, id: AnyPgColumn) {
-  const { limit, after } = readPage(query, timePosition);
-  return {
-    where: after && sql`(${at}, ${id}) < (${new Date(after.at).toISOString()}, ${after.id})`,
-    orderBy: [desc(at), desc(id)],
-    fetch: limit + 1,
-    toPage<Row, Item>(
-      rows: Row[],
-      keyOf: (row: Row) => [Date, string],
-      present: (row: Row) => Item,
-    ) {
-      const positionOf = (row: Row) => {
-        const [time, rowId] = keyOf(row);
-        return { at: time.getTime(), id: rowId };
-      };
-      return toPage(rows, limit, positionOf, present);
-    },
+const pagedByTime =
+  (order: typeof asc, beyond: SQL) => (query: unknown, at: AnyPgColumn | SQL, id: AnyPgColumn) => {
+    const { limit, after } = readPage(query, timePosition);
+    return {
+      where:
+        after && sql`(${at}, ${id}) ${beyond} (${new Date(after.at).toISOString()}, ${after.id})`,
+      orderBy: [order(at), order(id)],
+      fetch: limit + 1,
+      toPage<Row, Item>(
+        rows: Row[],
+        keyOf: (row: Row) => [Date, string],
+        present: (row: Row) => Item,
+      ) {
+        const positionOf = (row: Row) => {
+          const [time, rowId] = keyOf(row);
+          return { at: time.getTime(), id: rowId };
+        };
+        return toPage(rows, limit, positionOf, present);
+      },
+    };
   };
-}
+
+/** The parts of a query that pages by a time column and a UUID. */
+export const newestFirst = pagedByTime(desc, sql`<`);
+export const oldestFirst = pagedByTime(asc, sql`>`);

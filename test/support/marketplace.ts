@@ -15,6 +15,9 @@ import { startServer } from '@/server/start';
 
 import { membersOf } from './members';
 
+// Processes that the server forks inherit these, and here they start from TypeScript.
+process.execArgv.push('--import', 'tsx');
+
 function movableClock() {
   let offset = 0;
   return {
