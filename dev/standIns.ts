@@ -1,5 +1,7 @@
 import type { Services } from '@/server/platform/context';
 
+import { readSandboxReceipt } from './sandboxReceipt';
+
 /** What the dev server uses in place of the outside world. */
 export const standIns = {
   mailer: {
@@ -12,4 +14,5 @@ export const standIns = {
       console.log(`\nSMS to ${to}: ${text}\n`);
     },
   },
+  receipts: { verify: async (receipt) => readSandboxReceipt(receipt) },
 } satisfies Pick<Services, 'mailer' | 'sms' | 'receipts'>;

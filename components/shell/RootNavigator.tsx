@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
 import { SessionGuard } from '@/components/access/SessionGuard';
+import { EntitlementSync } from '@/components/billing/EntitlementSync';
 import { LiveConnection } from '@/components/chat/LiveConnection';
 import { NoticeListener } from '@/components/notices/NoticeListener';
 import { Toaster } from '@/components/ui';
@@ -24,6 +25,7 @@ export function RootNavigator() {
       />
       {isSignedIn && <LiveConnection />}
       {isSignedIn && <NoticeListener />}
+      {isSignedIn && <EntitlementSync />}
       <Toaster />
     </ThemeProvider>
   );

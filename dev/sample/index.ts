@@ -6,12 +6,20 @@ import { topUpActivity } from './activity';
 import { seedApplications } from './applications';
 import { seedConversations } from './conversations';
 import { keepPlansCurrent, seedMembers } from './members';
+import { seedReports } from './reports';
 import { seedRequirements } from './requirements';
 import { seedSavedSearches } from './savedSearches';
 import { seedStock } from './stock';
 import { withTimeline } from './timeline';
 
-const STEPS = [seedStock, seedApplications, seedRequirements, seedConversations, seedSavedSearches];
+const STEPS = [
+  seedStock,
+  seedApplications,
+  seedRequirements,
+  seedConversations,
+  seedSavedSearches,
+  seedReports,
+];
 
 export function seedSample(services: Services): Promise<void> {
   return withTimeline(services, async (timeline) => {

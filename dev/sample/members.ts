@@ -4,6 +4,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Profile } from '@/domain/member';
 import { foldText } from '@/domain/text';
 import { hashPassword } from '@/server/features/auth/passwords';
+import { recordInvoice } from '@/server/features/billing/recording';
 import { presentProfile } from '@/server/features/members/present';
 import { profiles, subscriptions, users } from '@/server/features/members/tables';
 import type { Context } from '@/server/platform/context';
@@ -60,11 +61,7 @@ async function enrol(
       }),
     })
     .returning();
-  if (isPaying(company)) {
-    await ctx.db
-      .insert(subscriptions)
-      .values({ profileId: id, plan: sells ? 'pro' : 'buyer', active: true, expiresAt: paidUntil });
-  }
+  if (isPaying(company)) await recordInvoice(ctx, id, sells ? 'pro' : 'buyer', paidUntil);
   return { ...presentProfile(found(profile)), login, sells };
 }
 
@@ -88,9 +85,10 @@ export async function seedMembers(timeline: Timeline): Promise<Cast> {
 /** Runs before the server starts, so that no sample plan lapses however long dev was left. */
 export async function keepPlansCurrent(ctx: Context): Promise<void> {
   const emails = COMPANIES.filter(isPaying).map(emailOf);
-  const paying = ctx.db.select({ id: users.id }).from(users).where(inArray(users.email, emails));
-  await ctx.db
-    .update(subscriptions)
-    .set({ expiresAt: addYears(ctx.now(), 1) })
-    .where(and(eq(subscriptions.active, true), inArray(subscriptions.profileId, paying)));
+  const paying = await ctx.db
+    .select({ id: users.id, plan: subscriptions.plan })
+    .from(users)
+    .innerJoin(subscriptions, eq(subscriptions.profileId, users.id))
+    .where(and(eq(subscriptions.active, true), inArray(users.email, emails)));
+  for (const { id, plan } of paying) await recordInvoice(ctx, id, plan, addYears(ctx.now(), 1));
 }

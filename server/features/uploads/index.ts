@@ -33,9 +33,9 @@ const applicantUploads = defineRateLimit('applicant-uploads', { tries: 60, minut
 
 const uploadSchema = object({ purpose: keyOf(UPLOAD_PURPOSES).required() });
 
-function mayRead(caller: Caller, { ownerId, readerIds, purpose }: Upload): boolean {
+function mayRead(caller: Caller, { ownerId, readerIds, purpose, reported }: Upload): boolean {
   if (ownerId === caller.id || readerIds.includes(caller.id)) return true;
-  if (purpose === 'message') return false;
+  if (purpose === 'message' && !reported) return false;
   if (!obstacleTo('reviewer', caller)) return true;
   return purpose === 'certificate' && !obstacleTo('member', caller);
 }

@@ -74,6 +74,13 @@ export async function attachUploads(
   if (attached.length < ids.length) throw refusal();
 }
 
+export async function showToReviewers(ctx: Context, fileUrl: string): Promise<void> {
+  await ctx.db
+    .update(uploads)
+    .set({ reported: true })
+    .where(eq(uploads.id, idOf(fileUrl)));
+}
+
 /** Leaves uploads that no record shows any longer to the sweep. */
 export async function detachUploads(ctx: Context, fileUrls: string[]): Promise<void> {
   if (fileUrls.length === 0) return;

@@ -1,4 +1,4 @@
-import { check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { UPLOAD_PURPOSES } from '@/domain/upload';
 import { users } from '@/server/features/members/tables';
@@ -13,6 +13,8 @@ export const uploads = pgTable(
     purpose: text({ enum: UPLOAD_PURPOSES }).notNull(),
     /** Who may read it besides those whom its purpose lets in. */
     readerIds: uuid().array().notNull().default([]),
+    /** A message's photo that one of the two has reported, which opens it to reviewers. */
+    reported: boolean().notNull().default(false),
     /** Since when no record has shown it. Null while one does. */
     unattachedSince: instant(),
     createdAt: instant().notNull(),

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+
+import { CompanyName } from '@/components/access/CompanyName';
+import { StoneRow } from '@/components/stone/StoneRow';
+import { Avatar, Badge, Banner, Card, Column, RemoteImage, Row, Text } from '@/components/ui';
+import { RADIUS, SPACE } from '@/constants/theme';
+import type { Report } from '@/domain/report';
+import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/hooks/useStoneText';
+import { themedStyles } from '@/hooks/useTheme';
+import { useVocabulary } from '@/hooks/useVocabulary';
+
+import { ReportActions } from './ReportActions';
+
+export function ReportCard({ report }: { report: Report }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const { term, country } = useVocabulary();
+  const { accused, listing, message, action, decidedAt } = report;
+
+  return (
+    <Card>
+      <Row gap={SPACE.between}>
+        <Avatar name={accused.companyName} size={48} />
+        <Column gap={0} style={styles.fill}>
+          <CompanyName company={accused} />
+          <Text variant="caption" colour="secondary">
+            {dotted(term('companyType', accused.companyType), country(accused.country))}
+          </Text>
+        </Column>
+        <Badge tone="brand" label={t(`moderation.target.${report.targetType}`)} />
+      </Row>
+      {listing && <StoneRow stone={listing} />}
+      {message && (
+        <Column style={styles.quote}>
+          {!!message.photoUrl && (
+            <RemoteImage
+              fileUrl={message.photoUrl}
+              label={t('moderation.queue.photo')}
+              contentFit="contain"
+              style={styles.photo}
+            />
+          )}
+          {!!message.text && <Text selectable>{message.text}</Text>}
+        </Column>
+      )}
+      <Banner
+        tone={action ? 'neutral' : 'warning'}
+        icon="flag"
+        title={dotted(
+          t('moderation.queue.reportedBy', {
+            name: report.reporterName ?? t('moderation.queue.deleted'),
+          }),
+          format.moment(report.createdAt),
+        )}
+        message={report.reason}
+      />
+      {action && !!decidedAt && (
+        <Text variant="caption" colour="secondary">
+          {dotted(
+            t(`moderation.outcomes.${action}`),
+            report.decidedByName,
+            format.date(decidedAt),
+            report.liftedAt && t('moderation.lifted'),
+          )}
+        </Text>
+      )}
+      <ReportActions report={report} />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  quote: {
+    padding: SPACE.between,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colours.border,
+  },
+  photo: { width: '100%', height: 240 },
+}));
