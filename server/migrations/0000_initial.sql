@@ -13,6 +13,14 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_type" CHECK ("events"."type" in ('view', 'save', 'message', 'match'))
 );
 --> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "purchases_plan" CHECK ("purchases"."plan" in ('buyer', 'pro'))
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -169,6 +177,24 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"accused_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"action" text,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"held_listing_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"was_withdrawn" boolean DEFAULT false NOT NULL,
+	"lifted_at" timestamp (3) with time zone,
+	CONSTRAINT "reports_target_type" CHECK ("reports"."target_type" in ('user', 'listing', 'message')),
+	CONSTRAINT "reports_action" CHECK ("reports"."action" in ('dismiss', 'pause_listing', 'revoke'))
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"profile_id" uuid NOT NULL,
@@ -220,6 +246,7 @@ CREATE TABLE "uploads" (
 	"owner_id" uuid,
 	"purpose" text NOT NULL,
 	"reader_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"reported" boolean DEFAULT false NOT NULL,
 	"unattached_since" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "uploads_purpose" CHECK ("uploads"."purpose" in ('listing', 'certificate', 'verification', 'message'))
@@ -233,6 +260,7 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_profiles_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_profiles_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -246,6 +274,9 @@ ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_profiles_id_fk" FOREIG
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_profiles_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_accused_id_profiles_id_fk" FOREIGN KEY ("accused_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_decided_by_profiles_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "responses" ADD CONSTRAINT "responses_requirement_id_requirements_id_fk" FOREIGN KEY ("requirement_id") REFERENCES "public"."requirements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "responses" ADD CONSTRAINT "responses_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -261,6 +292,7 @@ CREATE UNIQUE INDEX "events_one_thread" ON "events" USING btree ("thread_id") WH
 CREATE UNIQUE INDEX "events_one_match" ON "events" USING btree ("requirement_id","listing_id") WHERE type = 'match';--> statement-breakpoint
 CREATE INDEX "events_seller_day" ON "events" USING btree ("seller_id","day","listing_id","type");--> statement-breakpoint
 CREATE INDEX "events_listing_day" ON "events" USING btree ("listing_id","day");--> statement-breakpoint
+CREATE INDEX "purchases_profile" ON "purchases" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_seq" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_id" ON "messages" USING btree ("sender_id","thread_id","client_id");--> statement-breakpoint
@@ -275,6 +307,8 @@ CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id","status","
 CREATE INDEX "profiles_company_name" ON "profiles" USING btree (lower("company_name"));--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_due" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."active";--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("reporter_id","target_id") WHERE action is null;--> statement-breakpoint
+CREATE INDEX "reports_accused" ON "reports" USING btree ("accused_id");--> statement-breakpoint
 CREATE INDEX "notices_profile" ON "notices" USING btree ("profile_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "responses_one_per_seller" ON "responses" USING btree ("requirement_id","seller_id");--> statement-breakpoint
 CREATE INDEX "responses_seller" ON "responses" USING btree ("seller_id");--> statement-breakpoint
