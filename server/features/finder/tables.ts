@@ -44,5 +44,10 @@ export const requirements = pgTable(
     index('requirements_open')
       .on(table.species, table.caratMin, table.caratMax)
       .where(sql`status = 'open'`),
+    index('requirements_open_newest')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'open'`),
   ],
 );
+
+export type RequirementRow = typeof requirements.$inferSelect;

@@ -1,6 +1,7 @@
-import { and, between, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
+import type { Criteria } from '@/domain/finder/types';
 import { notBlocked } from '@/server/features/blocking/between';
 import { isOpen } from '@/server/features/finder/open';
 import { requirements } from '@/server/features/finder/tables';
@@ -8,26 +9,37 @@ import { onSale } from '@/server/features/listings/reading';
 import { listings } from '@/server/features/listings/tables';
 import type { Context } from '@/server/platform/context';
 
-const allows = (list: AnyPgColumn, value: AnyPgColumn) =>
-  sql`(${list} = '{}' or ${value} = any(${list}))`;
+export type Wanted = Criteria & { buyerId: string };
 
-/** Joins `listings` to the `requirements` that they match now. Both sides use this one rule. */
-export function isMatch(ctx: Context): SQL<boolean> {
+function allows(list: AnyPgColumn | string[], value: AnyPgColumn): SQL | undefined {
+  if (Array.isArray(list)) return list.length > 0 ? inArray(value, list) : undefined;
+  return sql`(${list} = '{}' or ${value} = any(${list}))`;
+}
+
+/**
+ * The one rule of matching: the `listings` that suit what a buyer wants. For a single requirement,
+ * pass its values rather than the table, so that PostgreSQL can choose its index by them.
+ */
+export function suits(ctx: Context, wanted: Wanted | typeof requirements): SQL<boolean> {
   return sql`${and(
     onSale(ctx),
-    isOpen(ctx),
-    eq(listings.species, requirements.species),
-    between(listings.carat, requirements.caratMin, requirements.caratMax),
-    eq(listings.labGrown, requirements.labGrown),
-    allows(requirements.varieties, listings.variety),
-    allows(requirements.shapes, listings.shape),
-    allows(requirements.colours, listings.colour),
-    allows(requirements.clarities, listings.clarity),
-    allows(requirements.treatments, listings.treatment),
-    allows(requirements.origins, listings.origin),
-    allows(requirements.certLabs, listings.certLab),
-    allows(requirements.markets, listings.market),
-    ne(listings.sellerId, requirements.buyerId),
-    notBlocked(listings.sellerId, requirements.buyerId),
+    eq(listings.species, wanted.species),
+    between(listings.carat, wanted.caratMin, wanted.caratMax),
+    eq(listings.labGrown, wanted.labGrown),
+    allows(wanted.varieties, listings.variety),
+    allows(wanted.shapes, listings.shape),
+    allows(wanted.colours, listings.colour),
+    allows(wanted.clarities, listings.clarity),
+    allows(wanted.treatments, listings.treatment),
+    allows(wanted.origins, listings.origin),
+    allows(wanted.certLabs, listings.certLab),
+    allows(wanted.markets, listings.market),
+    ne(listings.sellerId, wanted.buyerId),
+    notBlocked(listings.sellerId, wanted.buyerId),
   )}`;
+}
+
+/** Joins `listings` to the `requirements` that they match now. */
+export function isMatch(ctx: Context): SQL<boolean> {
+  return sql`(${isOpen(ctx)} and ${suits(ctx, requirements)})`;
 }
