@@ -7,7 +7,11 @@ export type NoticeSubject =
   | { kind: 'match'; requirementId: string; bySpecialty?: boolean }
   | { kind: 'response'; requirementId: string; revised?: boolean }
   | { kind: 'accepted' | 'declined'; requirementId: string }
-  | { kind: 'review'; verification: 'business' | 'seller'; decision: 'approved' | 'rejected' }
+  | {
+      kind: 'review';
+      verification: 'business' | 'seller' | 'change';
+      decision: 'approved' | 'rejected';
+    }
   | { kind: 'lapse'; pausedListings: number };
 
 export type Notice = NoticeSubject & {

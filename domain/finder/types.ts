@@ -51,6 +51,9 @@ export interface OwnRequirement extends Requirement {
   undecidedCount: number;
 }
 
+export const OWN_VIEWS = ['open', 'ended'] as const;
+export type OwnView = (typeof OWN_VIEWS)[number];
+
 /** A seller's response. The platform's own `Response` has taken that name. */
 export interface Offer {
   id: string;

@@ -1,7 +1,7 @@
 import { and, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
 
-import { notBlocked } from '@/server/features/blocking/between';
 import { events } from '@/server/features/activity/tables';
+import { notBlocked } from '@/server/features/blocking/between';
 import { isOpen } from '@/server/features/finder/open';
 import { requirementPosted } from '@/server/features/finder/posting';
 import { requirements } from '@/server/features/finder/tables';

@@ -24,7 +24,10 @@ export async function previewMatches(ctx: Context, wanted: Wanted): Promise<Matc
     .as('by_seller');
   const totals = found(
     await ctx.db
-      .select({ stones: sql`coalesce(sum(${bySeller.stones}), 0)`.mapWith(Number), sellers: count() })
+      .select({
+        stones: sql`coalesce(sum(${bySeller.stones}), 0)`.mapWith(Number),
+        sellers: count(),
+      })
       .from(bySeller),
   );
   // Asking for no more than there are ends the search at the last of them.

@@ -1,0 +1,116 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CompanyName } from '@/components/access/CompanyName';
+import { Badge, Card, Divider, Icon, Row, Text } from '@/components/ui';
+import { SPACE, type Tone } from '@/constants/theme';
+import type { RequirementStatus } from '@/domain/finder/statuses';
+import type { Criteria, Requirement } from '@/domain/finder/types';
+import type { Instant } from '@/domain/wire';
+import { useRequirementText } from '@/hooks/useRequirementText';
+import { dotted } from '@/hooks/useStoneText';
+import { useVocabulary } from '@/hooks/useVocabulary';
+
+import { WantedGem } from './WantedGem';
+
+const URGENT_DAYS = 3;
+
+const STATUS_TONES: Record<RequirementStatus, Tone> = {
+  open: 'green',
+  fulfilled: 'brand',
+  closed: 'neutral',
+  expired: 'warning',
+};
+
+const wholeDaysUntil = (moment: Instant) =>
+  Math.floor((Date.parse(moment) - Date.now()) / millisecondsInDay);
+
+export function RequirementBadge({ status }: { status: RequirementStatus }) {
+  const { t } = useTranslation();
+  return <Badge tone={STATUS_TONES[status]} label={t(`finder.status.${status}`)} />;
+}
+
+/** The days left while it is open, and how it ended after that. */
+export function TimeLeft({ requirement }: { requirement: Requirement }) {
+  const { t } = useTranslation();
+  if (requirement.status !== 'open') return <RequirementBadge status={requirement.status} />;
+  const count = wholeDaysUntil(requirement.closesAt);
+  const ink = count <= URGENT_DAYS ? 'orange' : 'secondary';
+  return (
+    <Row gap={SPACE.tight}>
+      <Icon name="time-outline" size={15} colour={ink} />
+      <Text variant="caption" weight="medium" colour={ink}>
+        {count > 0 ? t('finder.daysLeft', { count }) : t('finder.lastDay')}
+      </Text>
+    </Row>
+  );
+}
+
+export function RequirementHeading({ wanted }: { wanted: Criteria & { quantity?: number } }) {
+  const { t } = useTranslation();
+  const text = useRequirementText();
+  const { quantity: pieces = 1 } = wanted;
+  return (
+    <Row gap={SPACE.between}>
+      <WantedGem wanted={wanted} />
+      <View style={styles.fill}>
+        <Text variant="row">{text.title(wanted)}</Text>
+        <Text variant="caption" colour="secondary" numberOfLines={2}>
+          {dotted(pieces > 1 && t('common.pieces', { pieces }), text.summary(wanted))}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+/** What every card of a requirement begins with: the stone, the budget and the time left. */
+export function RequirementBrief({ requirement }: { requirement: Requirement }) {
+  const { t } = useTranslation();
+  const budget = useRequirementText().budget(requirement);
+  return (
+    <>
+      <RequirementHeading wanted={requirement} />
+      <Row spread wrap>
+        <Text weight={budget ? 'bold' : 'medium'} colour={budget ? 'brand' : 'secondary'}>
+          {budget ?? t('finder.openBudget')}
+        </Text>
+        <TimeLeft requirement={requirement} />
+      </Row>
+      <Divider />
+    </>
+  );
+}
+
+interface RequirementCardProps {
+  requirement: Requirement;
+  unread?: boolean;
+  /** Under the buyer's name. */
+  children?: ReactNode;
+}
+
+/** A requirement in a seller's list. It opens the page on which they can respond. */
+export function RequirementCard({ requirement, unread, children }: RequirementCardProps) {
+  const { country } = useVocabulary();
+  return (
+    <Card unread={unread} onPress={() => router.push(`/seller/incoming/${requirement.id}`)}>
+      <RequirementBrief requirement={requirement} />
+      <Row spread>
+        <CompanyName
+          company={requirement.buyer}
+          variant="small"
+          weight="medium"
+          numberOfLines={1}
+        />
+        <Text variant="caption" colour="secondary">
+          {country(requirement.buyer.country)}
+        </Text>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { CRITERIA_LISTS, type CriteriaList } from '@/domain/finder/criteria';
+import type { Criteria, RequirementFields, RequirementName } from '@/domain/finder/types';
+import type { Company } from '@/domain/member';
+import { MAX_CARAT, MIN_CARAT } from '@/domain/vocabulary';
+
+import { useFormat } from './useFormat';
+import { dotted } from './useStoneText';
+import { useVocabulary, type Term } from './useVocabulary';
+
+/** The lines by which a requirement is described, the same on every screen. */
+export function useRequirementText() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { term, country } = useVocabulary();
+
+  const weight = ({ caratMin, caratMax }: RequirementName) =>
+    caratMin > MIN_CARAT || caratMax < MAX_CARAT ? format.caratRange(caratMin, caratMax) : null;
+
+  function choice(list: CriteriaList, value: string): string {
+    const kind = CRITERIA_LISTS[list];
+    if (kind === 'origin' || kind === 'market') return country(value);
+    return term(kind, value as Term<typeof kind>);
+  }
+
+  const choices = (criteria: Criteria, list: CriteriaList) =>
+    criteria[list].map((value) => choice(list, value)).join(t('finder.listSeparator'));
+
+  return {
+    weight,
+    choice,
+    choices,
+    /** "Royal blue Sapphire · 2–3 ct" */
+    title(wanted: RequirementName) {
+      const species = term('species', wanted.species);
+      const [variety, another] = wanted.varieties;
+      const name =
+        variety && !another
+          ? t('common.varietyOfSpecies', { species, variety: term('variety', variety) })
+          : species;
+      // The weight moves to a second line whole, or not at all.
+      return dotted(name, weight(wanted)?.replaceAll(' ', '\u00a0'));
+    },
+    /** "Oval, Cushion · Untreated · Sri Lanka": all that the title leaves out about the stone. */
+    summary: (wanted: Criteria) =>
+      dotted(
+        wanted.labGrown && t('common.labGrown'),
+        wanted.varieties.length > 1 && choices(wanted, 'varieties'),
+        choices(wanted, 'shapes') || t('finder.anyShape'),
+        ...(['colours', 'clarities', 'treatments', 'certLabs', 'origins'] as const).map((list) =>
+          choices(wanted, list),
+        ),
+      ),
+    budget({
+      budgetMin,
+      budgetMax,
+      currency,
+    }: Pick<RequirementFields, 'budgetMin' | 'budgetMax' | 'currency'>) {
+      const min = budgetMin ? format.money(budgetMin, currency) : null;
+      const max = budgetMax ? format.money(budgetMax, currency) : null;
+      if (min && max) return min === max ? max : `${min}–${max}`;
+      return max ? t('finder.budgetUpTo', { max }) : min && t('finder.budgetFrom', { min });
+    },
+    /** "Jewelry house · France" */
+    company: (company: Company) =>
+      dotted(term('companyType', company.companyType), country(company.country)),
+  };
+}

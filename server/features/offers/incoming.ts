@@ -1,0 +1,112 @@
+import { and, eq, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+
+import { INCOMING_VIEWS, type IncomingRequirement } from '@/domain/finder/types';
+import type { Profile } from '@/domain/member';
+import { keyOf, object, uuid } from '@/domain/validation';
+import type { Page } from '@/domain/wire';
+import { notBlocked } from '@/server/features/blocking/between';
+import { isOpen } from '@/server/features/finder/open';
+import { presentRequirement, requirementColumns } from '@/server/features/finder/reading';
+import { requirements } from '@/server/features/finder/tables';
+import { listings } from '@/server/features/listings/tables';
+import { isMatch } from '@/server/features/matching/rule';
+import { coverPhoto, PREVIEW_PHOTOS } from '@/server/features/matching/stones';
+import { profiles } from '@/server/features/members/tables';
+import type { Context } from '@/server/platform/context';
+import { newestFirst } from '@/server/platform/paging';
+import { found, parse } from '@/server/platform/refusal';
+
+import { readOffers } from './reading';
+import { openedRequirements, responses } from './tables';
+
+type Seller = Pick<Profile, 'id' | 'specialties'>;
+
+const filterSchema = object({ view: keyOf(INCOMING_VIEWS), listingId: uuid() });
+
+const fromOwnMatches = (ctx: Context, sellerId: string, which?: SQL) =>
+  sql`from ${listings} where ${and(eq(listings.sellerId, sellerId), isMatch(ctx), which)}`;
+
+/** Other members' requirements, each beside this seller's response if there is one. */
+function selectForSeller(ctx: Context, sellerId: string, which?: SQL) {
+  const matches = fromOwnMatches(ctx, sellerId);
+  const opened = and(
+    eq(openedRequirements.sellerId, sellerId),
+    eq(openedRequirements.requirementId, requirements.id),
+  );
+  return ctx.db
+    .select({
+      ...requirementColumns,
+      answeredAt: responses.updatedAt,
+      wasOpened: sql<boolean>`exists (select from ${openedRequirements} where ${opened})`,
+      matchCount: sql`(select count(*) ${matches})`.mapWith(Number),
+      matchPhotos: sql<string[]>`array(select ${coverPhoto} ${matches} limit ${PREVIEW_PHOTOS})`,
+    })
+    .from(requirements)
+    .innerJoin(profiles, eq(profiles.id, requirements.buyerId))
+    .leftJoin(
+      responses,
+      and(eq(responses.requirementId, requirements.id), eq(responses.sellerId, sellerId)),
+    )
+    .where(
+      and(ne(requirements.buyerId, sellerId), notBlocked(sellerId, requirements.buyerId), which),
+    );
+}
+
+async function presentIncoming(
+  ctx: Context,
+  seller: Seller,
+  rows: Awaited<ReturnType<typeof selectForSeller>>,
+): Promise<IncomingRequirement[]> {
+  const answered = rows.filter(({ answeredAt }) => answeredAt).map(({ row }) => row.id);
+  const offers = await readOffers(ctx, seller.id, inArray(responses.requirementId, answered));
+  return rows.map(({ row, buyer, answeredAt, wasOpened, ...matches }) => ({
+    ...presentRequirement({ row, buyer }, ctx.now()),
+    ...matches,
+    isSpecialty: seller.specialties.includes(row.species),
+    isNew: !wasOpened && !answeredAt,
+    response: offers.find(({ requirementId }) => requirementId === row.id) ?? null,
+  }));
+}
+
+/** Any open requirement, whether or not it is in Incoming, and any that the seller has answered. */
+export async function readIncoming(ctx: Context, seller: Seller, id: string) {
+  const visible = and(eq(requirements.id, id), or(isOpen(ctx), isNotNull(responses.id)));
+  return found(await presentIncoming(ctx, seller, await selectForSeller(ctx, seller.id, visible)));
+}
+
+/** Read from the stock as it stands, so a stone that sells takes its requirements with it. */
+export async function listIncoming(
+  ctx: Context,
+  seller: Seller,
+  query: unknown,
+): Promise<Page<IncomingRequirement>> {
+  const { view, listingId } = parse(filterSchema, query);
+  const stocked = (which?: SQL) => sql`exists (select ${fromOwnMatches(ctx, seller.id, which)})`;
+  const forStone = listingId ? stocked(eq(listings.id, listingId)) : undefined;
+  const relevant = forStone ?? or(inArray(requirements.species, seller.specialties), stocked());
+
+  // Answered ones stay after they end, so that the outcome can be seen.
+  const [which, since] =
+    view === 'answered'
+      ? [and(eq(responses.sellerId, seller.id), forStone), responses.updatedAt]
+      : [and(isOpen(ctx), view && isNull(responses.id), relevant), requirements.createdAt];
+
+  const page = newestFirst(query, since, requirements.id);
+  const rows = await selectForSeller(ctx, seller.id, and(which, page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.fetch);
+  const { items, nextCursor } = page.toPage(
+    rows,
+    ({ row, answeredAt }) => [(view === 'answered' && answeredAt) || row.createdAt, row.id],
+    (incoming) => incoming,
+  );
+  return { items: await presentIncoming(ctx, seller, items), nextCursor };
+}
+
+export async function markOpened(ctx: Context, seller: Seller, id: string): Promise<void> {
+  await readIncoming(ctx, seller, id);
+  await ctx.db
+    .insert(openedRequirements)
+    .values({ sellerId: seller.id, requirementId: id })
+    .onConflictDoNothing();
+}
