@@ -195,12 +195,30 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_action" CHECK ("reports"."action" in ('dismiss', 'pause_listing', 'revoke'))
 );
 --> statement-breakpoint
+CREATE TABLE "notice_choices" (
+	"profile_id" uuid PRIMARY KEY NOT NULL,
+	"responses" boolean NOT NULL,
+	"matches" boolean NOT NULL,
+	"specialties" boolean NOT NULL,
+	"outcomes" boolean NOT NULL,
+	"pop_ups" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"profile_id" uuid NOT NULL,
+	"sender_id" uuid,
 	"subject" jsonb NOT NULL,
+	"kind" text GENERATED ALWAYS AS (subject ->> 'kind') STORED,
+	"requirement_id" uuid GENERATED ALWAYS AS ((subject ->> 'requirementId')::uuid) STORED,
 	"read_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "opened_requirements" (
+	"seller_id" uuid NOT NULL,
+	"requirement_id" uuid NOT NULL,
+	CONSTRAINT "opened_requirements_seller_id_requirement_id_pk" PRIMARY KEY("seller_id","requirement_id")
 );
 --> statement-breakpoint
 CREATE TABLE "responses" (
@@ -209,6 +227,8 @@ CREATE TABLE "responses" (
 	"seller_id" uuid NOT NULL,
 	"listing_id" uuid,
 	"offered_price" numeric(15, 3),
+	"price" numeric(15, 3),
+	"carat" numeric(6, 2),
 	"currency" text NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
 	"status" text DEFAULT 'sent' NOT NULL,
@@ -277,7 +297,12 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_profile_id_profiles_id
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_profiles_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_accused_id_profiles_id_fk" FOREIGN KEY ("accused_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_decided_by_profiles_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_choices" ADD CONSTRAINT "notice_choices_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_sender_id_profiles_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_requirement_id_requirements_id_fk" FOREIGN KEY ("requirement_id") REFERENCES "public"."requirements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opened_requirements" ADD CONSTRAINT "opened_requirements_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opened_requirements" ADD CONSTRAINT "opened_requirements_requirement_id_requirements_id_fk" FOREIGN KEY ("requirement_id") REFERENCES "public"."requirements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "responses" ADD CONSTRAINT "responses_requirement_id_requirements_id_fk" FOREIGN KEY ("requirement_id") REFERENCES "public"."requirements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "responses" ADD CONSTRAINT "responses_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "responses" ADD CONSTRAINT "responses_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -302,6 +327,7 @@ CREATE INDEX "threads_buyer" ON "threads" USING btree ("buyer_id");--> statement
 CREATE INDEX "threads_seller" ON "threads" USING btree ("seller_id");--> statement-breakpoint
 CREATE INDEX "requirements_buyer" ON "requirements" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requirements_open" ON "requirements" USING btree ("species","carat_min","carat_max") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "requirements_open_newest" ON "requirements" USING btree ("created_at","id") WHERE status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_stock_number" ON "listings" USING btree ("seller_id",lower("stock_number"));--> statement-breakpoint
 CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "profiles_company_name" ON "profiles" USING btree (lower("company_name"));--> statement-breakpoint
@@ -309,9 +335,13 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "subscriptions_due" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."active";--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("reporter_id","target_id") WHERE action is null;--> statement-breakpoint
 CREATE INDEX "reports_accused" ON "reports" USING btree ("accused_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_once" ON "notices" USING btree ("requirement_id","profile_id","sender_id","kind");--> statement-breakpoint
 CREATE INDEX "notices_profile" ON "notices" USING btree ("profile_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notices_unread" ON "notices" USING btree ("profile_id","sender_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "notices_sender" ON "notices" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "opened_requirements_requirement" ON "opened_requirements" USING btree ("requirement_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "responses_one_per_seller" ON "responses" USING btree ("requirement_id","seller_id");--> statement-breakpoint
-CREATE INDEX "responses_seller" ON "responses" USING btree ("seller_id");--> statement-breakpoint
+CREATE INDEX "responses_seller" ON "responses" USING btree ("seller_id","updated_at");--> statement-breakpoint
 CREATE INDEX "responses_listing" ON "responses" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "verification_docs_profile" ON "verification_docs" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "saved_listings_listing" ON "saved_listings" USING btree ("listing_id");--> statement-breakpoint
