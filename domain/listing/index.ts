@@ -1,3 +1,5 @@
 export * from './lifecycle';
+export * from './reportCheck';
 export * from './schema';
+export * from './stock';
 export * from './types';

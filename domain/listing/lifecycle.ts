@@ -1,6 +1,10 @@
 import type { Listing, ListingStatus } from './types';
 
-const MOVES: Record<ListingStatus, readonly ListingStatus[]> = {
+/** Nothing goes back to being a draft. */
+export const MOVE_TARGETS = ['active', 'paused', 'sold'] as const;
+export type MoveTarget = (typeof MOVE_TARGETS)[number];
+
+const MOVES: Record<ListingStatus, readonly MoveTarget[]> = {
   draft: ['active'],
   active: ['paused', 'sold'],
   paused: ['active', 'sold'],
@@ -12,6 +16,6 @@ const MOVES: Record<ListingStatus, readonly ListingStatus[]> = {
 export function listingMoves({
   status,
   pausedReason,
-}: Pick<Listing, 'status' | 'pausedReason'>): readonly ListingStatus[] {
+}: Pick<Listing, 'status' | 'pausedReason'>): readonly MoveTarget[] {
   return pausedReason === 'moderation' ? [] : MOVES[status];
 }

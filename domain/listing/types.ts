@@ -52,3 +52,9 @@ export interface Listing extends ListingFields {
 }
 
 export type ListingChanges = Partial<ListingFields> & { status?: ListingStatus };
+
+/** An approved seller, as the page of their stones introduces them. */
+export interface SellerCompany extends Company {
+  specialties: Species[];
+  memberSince: Instant;
+}

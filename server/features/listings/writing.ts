@@ -1,13 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import {
-  BLANK_LISTING,
-  draftSchema,
-  LISTING_STATUSES,
-  listingMoves,
-  publishSchema,
-  type ListingStatus,
-} from '@/domain/listing';
+import { BLANK_LISTING, draftSchema, LISTING_STATUSES, publishSchema } from '@/domain/listing';
 import { keyOf, object, problem } from '@/domain/validation';
 import type { Context } from '@/server/platform/context';
 import { brokenConstraint, transaction } from '@/server/platform/database';
@@ -15,6 +8,7 @@ import { defineQueue } from '@/server/platform/jobs';
 import { found, invalid, parse, Refusal } from '@/server/platform/refusal';
 
 import { updateAttachments } from './attachments';
+import { columnsAfterMove, refusalOfMove } from './lifecycle';
 import { fieldsOf } from './reading';
 import { listings, type ListingRow } from './tables';
 
@@ -26,18 +20,6 @@ const statusSchema = object({ status: keyOf(LISTING_STATUSES) });
 async function lockOwnListing(tx: Context, sellerId: string, id: string): Promise<ListingRow> {
   const own = and(eq(listings.id, id), eq(listings.sellerId, sellerId));
   return found(await tx.db.select().from(listings).where(own).for('no key update'));
-}
-
-function moveTo(status: ListingStatus, row: ListingRow, now: Date): Partial<ListingRow> {
-  if (status === row.status) return {};
-  if (row.pausedReason === 'moderation') throw new Refusal(409, 'stock.refusals.under_moderation');
-  if (!listingMoves(row).includes(status))
-    throw new Refusal(409, 'stock.refusals.move_not_allowed');
-  return {
-    status,
-    pausedReason: status === 'paused' ? 'seller' : null,
-    publishedAt: row.publishedAt ?? now,
-  };
 }
 
 function explainConflict(error: unknown): never {
@@ -55,7 +37,9 @@ export function changeListing(
   return transaction(ctx, async (tx) => {
     const row = await lockOwnListing(tx, sellerId, id);
     const { status = row.status } = parse(statusSchema, changes);
-    const move = moveTo(status, row, tx.now());
+    const refusal = refusalOfMove(row, status);
+    if (refusal) throw refusal;
+    const move = status !== row.status && columnsAfterMove(status, tx.now());
     const changed = { ...fieldsOf(row), ...changes };
     const fields = status === 'draft' ? parse(draftSchema, changed) : parse(publishSchema, changed);
     await tx.db
