@@ -20,6 +20,7 @@ import { reviews } from './reviews';
 import { saved } from './saved';
 import { search } from './search';
 import { socket } from './socket';
+import { myStock } from './stock';
 import { files } from './uploads';
 
 export const features: Feature[] = [
@@ -34,6 +35,7 @@ export const features: Feature[] = [
   activity,
   saved,
   search,
+  myStock,
   finder,
   matching,
   chat,
