@@ -25,7 +25,7 @@ type ChoiceCriterion = {
 export type Criterion =
   | ChoiceCriterion
   | { kind: 'range'; range: RangeFilter; min?: number; max?: number; currency: string }
-  | { kind: 'size'; lengthMm?: number; widthMm?: number; toleranceMm: number }
+  | { kind: 'size'; lengthMm?: number; widthMm?: number; depthMm?: number; toleranceMm: number }
   | { kind: 'flag'; flag: Flag; value: boolean }
   | { kind: 'sellerId'; sellerId: string }
   | { kind: 'text'; text: string };
@@ -44,7 +44,7 @@ export function tidyFilters(filters: Filters): Filters {
 
 function keysOf(group: Group): (keyof Filters)[] {
   if (group === 'origin') return ['origin', 'originNot', 'locality', 'localityNot'];
-  if (group === 'size') return ['lengthMm', 'widthMm', 'toleranceMm'];
+  if (group === 'size') return ['lengthMm', 'widthMm', 'depthMm', 'toleranceMm'];
   if (isOneOf(FACETS, group)) return [group, `${group}Not`];
   return isOneOf(RANGES, group) ? [`${group}Min`, `${group}Max`] : [group];
 }
@@ -64,14 +64,15 @@ function choicesOf(filters: Filters, list: ListFilter): ChoiceCriterion[] {
 
 export function criteriaOf(filters: Filters): Criterion[] {
   const tidy = tidyFilters(filters);
-  const { lengthMm, widthMm, toleranceMm = DEFAULT_TOLERANCE_MM, sellerId, text } = tidy;
-  const { currency = DEFAULT_CURRENCY } = tidy;
+  const { lengthMm, widthMm, depthMm, toleranceMm = DEFAULT_TOLERANCE_MM } = tidy;
+  const { currency = DEFAULT_CURRENCY, sellerId, text } = tidy;
   const criteria: Criterion[] = LIST_FILTERS.flatMap((list) => choicesOf(tidy, list));
   for (const range of RANGES) {
     const [min, max] = [tidy[`${range}Min`], tidy[`${range}Max`]];
     if ((min ?? max) !== undefined) criteria.push({ kind: 'range', range, min, max, currency });
   }
-  if (lengthMm ?? widthMm) criteria.push({ kind: 'size', lengthMm, widthMm, toleranceMm });
+  if (lengthMm ?? widthMm ?? depthMm)
+    criteria.push({ kind: 'size', lengthMm, widthMm, depthMm, toleranceMm });
   for (const flag of FLAGS) {
     const value = tidy[flag];
     if (value !== undefined) criteria.push({ kind: 'flag', flag, value });
@@ -108,7 +109,7 @@ export function mergeFilters(earlier: Filters, added: Filters): Filters {
   if (added.currency && earlier.currency && added.currency !== earlier.currency)
     replaced.push('price', 'pricePerCarat');
 
-  const merged = { ...replaced.reduce(withoutGroup, earlier), ...tidyFilters(added) };
+  const merged = { ...replaced.reduce(withoutGroup, earlier), ...added };
   for (const list of LIST_FILTERS) {
     const keys = [list, `${list}Not`] as const;
     const named = keys.flatMap((key) => valuesOf(added, key));

@@ -63,6 +63,7 @@ export interface Filters extends Lists, Ranges {
   currency?: string;
   lengthMm?: number;
   widthMm?: number;
+  depthMm?: number;
   toleranceMm?: number;
   /** Natural stones unless this is true. */
   labGrown?: boolean;

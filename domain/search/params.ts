@@ -50,6 +50,7 @@ const FIELDS = new Map<string, Schema>([
     currency: currency(),
     lengthMm: millimetres.positive(),
     widthMm: millimetres.positive(),
+    depthMm: millimetres.positive(),
     toleranceMm: millimetres.min(0),
     labGrown: boolean(),
     certified: boolean(),

@@ -4,7 +4,7 @@ import fr from 'i18n-iso-countries/langs/fr.json';
 import th from 'i18n-iso-countries/langs/th.json';
 import zh from 'i18n-iso-countries/langs/zh.json';
 
-import type { Language } from '../language';
+import { LANGUAGES, type Language } from '../language';
 
 for (const names of [en, fr, th, zh]) countries.registerLocale(names);
 
@@ -12,17 +12,29 @@ for (const names of [en, fr, th, zh]) countries.registerLocale(names);
 export const COUNTRIES = Object.keys(en.countries);
 
 // Where the library's short name is an abbreviation, ambiguous, or longer than the usual one.
-const ENGLISH_NAMES: Record<string, string> = {
-  AE: 'United Arab Emirates',
-  CD: 'DR Congo',
-  GB: 'United Kingdom',
-  KR: 'South Korea',
-  LA: 'Laos',
-  NL: 'Netherlands',
-  TR: 'Türkiye',
+const PREFERRED_NAMES: Partial<Record<Language, Record<string, string>>> = {
+  en: {
+    AE: 'United Arab Emirates',
+    CD: 'DR Congo',
+    GB: 'United Kingdom',
+    KR: 'South Korea',
+    LA: 'Laos',
+    MD: 'Moldova',
+    NL: 'Netherlands',
+    TR: 'Türkiye',
+  },
+  th: { MM: 'เมียนมา' },
 };
 
 export function countryName(code: string, language: Language): string {
-  const preferred = language === 'en' ? ENGLISH_NAMES[code] : undefined;
+  const preferred = PREFERRED_NAMES[language]?.[code];
   return preferred ?? countries.getName(code, language, { select: 'alias' }) ?? code;
+}
+
+/** Its official and its usual names, in every language of the app. */
+export function namesOfCountry(code: string): string[] {
+  return LANGUAGES.flatMap((language) => [
+    countryName(code, language),
+    ...(countries.getName(code, language, { select: 'all' }) ?? []),
+  ]);
 }

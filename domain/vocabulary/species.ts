@@ -60,3 +60,7 @@ export function varietiesOf(species: readonly Species[]): Variety[] {
 }
 
 export const VARIETIES = varietiesOf(SPECIES);
+
+export function speciesOf(variety: Variety): Species[] {
+  return SPECIES.filter((species) => varietiesOf([species]).includes(variety));
+}
