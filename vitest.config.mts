@@ -21,7 +21,11 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'release', include: ['test/release/**/*.test.ts'], hookTimeout: 900_000 },
+        test: {
+          name: 'release',
+          include: ['test/release/**/*.test.ts'],
+          globalSetup: 'test/release/support/build.ts',
+        },
       },
     ],
   },

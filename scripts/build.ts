@@ -5,5 +5,5 @@ import { exportApp } from './expo';
 
 runCommand(async () => {
   await buildServer('dist/server');
-  await exportApp('.', 'dist/web', ['--platform', 'web']);
+  await exportApp('.', 'dist/web', ['--platform=web', '--source-maps']);
 });

@@ -12,6 +12,8 @@ runCommand(async () => {
   const { settings, smtpUrl, mailFrom, filesDir } = readProductionSettings(loadEnvironment());
   await refuseSampleDatabase(settings.databaseUrl);
   const log = createLogger('info');
+  // pg-boss 10 does not await its record of a finished job, so a cut connection would end us.
+  process.on('unhandledRejection', (err) => log.error({ err }, 'unhandled rejection'));
   const server = await startServer(
     {
       settings,

@@ -1,8 +1,9 @@
+import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
 import type { Context, JobSink } from './context';
-import type { Database } from './database';
+import { transaction, type Database } from './database';
 import { defineSignal } from './signals';
 
 /** A job may run twice, after a crash or a timeout, so every handler is repeatable. */
@@ -31,6 +32,12 @@ export function recurring(
 
 const RETRIES = { retryLimit: 12, retryDelay: 1, retryBackoff: true, expireInSeconds: 120 };
 
+const UPKEEP = {
+  maintenanceIntervalSeconds: 5,
+  archiveCompletedAfterSeconds: 120,
+  deleteAfterDays: 2,
+};
+
 const jobQueued = defineSignal<string>('job-queued');
 
 const connectionOf = (db: Database): PgBoss.Db => ({
@@ -38,10 +45,14 @@ const connectionOf = (db: Database): PgBoss.Db => ({
 });
 
 export async function openJobs(pool: Database, log: Logger, workers: Worker[]) {
-  const boss = new PgBoss({ db: connectionOf(pool), maintenanceIntervalSeconds: 15 });
+  const boss = new PgBoss({ db: connectionOf(pool), ...UPKEEP });
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
-  await boss.start();
-  for (const { queue } of workers) await boss.createQueue(queue, { name: queue, ...RETRIES });
+  await transaction({ db: pool }, async ({ db }) => {
+    // Two servers that create the same queues at once can deadlock.
+    await db.execute(sql`select pg_advisory_xact_lock(hashtext('brifka queues'))`);
+    await boss.start();
+    for (const { queue } of workers) await boss.createQueue(queue, { name: queue, ...RETRIES });
+  });
 
   const workerIds = new Map<string, string>();
   const wake = (queue: string) => {

@@ -6,8 +6,9 @@ import sharp from 'sharp';
 
 import { apiClient, fileForm } from '@/dev/apiClient';
 import { hashPassword } from '@/server/features/auth/passwords';
+import { recordInvoice } from '@/server/features/billing/recording';
 import { openSession } from '@/server/features/members/sessions';
-import { profiles, subscriptions, users } from '@/server/features/members/tables';
+import { profiles, users } from '@/server/features/members/tables';
 
 export const PASSWORD = 'a folded parcel paper';
 export const PHOTO_PATH = path.join(
@@ -79,10 +80,7 @@ export function membersOf(ctx, url) {
       createdAt: ctx.now(),
       ...profile,
     });
-    if (plan)
-      await ctx.db
-        .insert(subscriptions)
-        .values({ profileId: member.id, plan, active: true, expiresAt: addDays(ctx.now(), 30) });
+    if (plan) await recordInvoice(ctx, member.id, plan, addDays(ctx.now(), 30));
     return member;
   }
 
