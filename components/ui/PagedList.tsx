@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
   FlatList,
+  Platform,
   RefreshControl,
   StyleSheet,
   type FlatListProps,
@@ -68,7 +69,8 @@ export function PagedList<Item>({
     <FlatList
       data={items}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // A browser takes any scroll for a drag, even that of a list shrinking under a search box.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       // The list reports each end once, so it is given no one to tell while a request is under way.
       onEndReached={
         hasMore && !query.isFetching && !query.error ? () => query.fetchNextPage() : undefined
