@@ -89,6 +89,7 @@ export const GRADIENTS = {
   hero: ['#047857', '#4C1D95', '#6A0DAD'],
   brand: ['#6A0DAD', '#7C3AED'],
   orange: ['#B93A08', '#CF4510'],
+  green: ['#036B4E', '#048260'],
   danger: ['#B91C1C', '#CC2424'],
 } as const;
 
@@ -97,6 +98,7 @@ export const SHADOWS = {
   floating: '0 4px 16px rgba(0, 0, 0, 0.18)',
   brand: '0 4px 10px rgba(106, 13, 173, 0.3)',
   orange: '0 4px 10px rgba(194, 65, 12, 0.3)',
+  green: '0 4px 10px rgba(4, 120, 87, 0.3)',
   danger: '0 4px 10px rgba(185, 28, 28, 0.3)',
 } as const;
 

@@ -14,7 +14,7 @@ export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: 'filled' | 'outlined' | 'tinted' | 'plain';
-  tone?: 'brand' | 'orange' | 'danger';
+  tone?: 'brand' | 'orange' | 'green' | 'danger';
   icon?: IconName;
   compact?: boolean;
   busy?: boolean;
