@@ -3,9 +3,10 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { CountBadge, Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
+import { useUnreadMessages } from '@/hooks/useUnreadMessages';
 
 import { Wordmark } from './Wordmark';
 
@@ -22,6 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isRail = useIsWide();
+  const unread = useUnreadMessages();
   const current = state.routes[state.index];
 
   function open(name: string) {
@@ -49,15 +51,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {TABS.map(({ name, icon }) => {
           const selected = name === current?.name;
           const ink = selected ? 'brand' : 'secondary';
+          const label = t(`common.tabs.${name}`);
+          const count = name === 'messages' ? unread : 0;
           return (
             <Touchable
               key={name}
               role="tab"
+              aria-label={count > 0 ? `${label}, ${t('chat.unread', { count })}` : label}
               aria-selected={selected}
               onPress={() => open(name)}
               style={isRail ? [styles.railTab, selected && styles.railSelected] : styles.barTab}
             >
-              <Icon name={selected ? icon : `${icon}-outline`} size={24} colour={ink} />
+              <View>
+                <Icon name={selected ? icon : `${icon}-outline`} size={24} colour={ink} />
+                <CountBadge count={count} style={styles.count} />
+              </View>
               <Text
                 colour={ink}
                 weight={selected ? 'bold' : 'medium'}
@@ -65,7 +73,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 maxFontSizeMultiplier={1.2}
                 style={!isRail && styles.barLabel}
               >
-                {t(`common.tabs.${name}`)}
+                {label}
               </Text>
             </Touchable>
           );
@@ -80,6 +88,7 @@ const useStyles = themedStyles((colours) => ({
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
   barLabel: { fontSize: 11, lineHeight: 16 },
+  count: { position: 'absolute', top: -5, left: 15 },
   rail: {
     width: 208,
     paddingHorizontal: SPACE.between,

@@ -1,15 +1,22 @@
+import { obstacleTo, type Gate } from '@/domain/access';
+import { CLOSE_CODES } from '@/domain/chat';
+import type { Me } from '@/domain/member';
 import type { Frame } from '@/domain/wire';
+
+import { createTurns } from './turns';
 
 export interface Connection {
   memberId: string;
-  sessionId: string;
-  send(text: string): void;
+  send<Sent extends Frame>(frame: Sent): void;
   close(code: number): void;
+  /** The member as they stand now. A session that has ended gives null, and closes the socket. */
+  recheck(): Promise<Me | null>;
 }
 
 /** The signed-in sockets of this process. Signals carry word between processes. */
 export class SocketHub {
   readonly #byMember = new Map<string, Set<Connection>>();
+  readonly #inTurn = createTurns();
 
   add(connection: Connection): void {
     const connections = this.#byMember.get(connection.memberId) ?? new Set();
@@ -22,6 +29,7 @@ export class SocketHub {
     if (connections?.size === 0) this.#byMember.delete(connection.memberId);
   }
 
+  /** Oldest first. */
   connectionsOf(memberId: string): Connection[] {
     return [...(this.#byMember.get(memberId) ?? [])];
   }
@@ -31,7 +39,28 @@ export class SocketHub {
   }
 
   send<Sent extends Frame>(memberId: string, frame: Sent): void {
-    for (const connection of this.connectionsOf(memberId)) connection.send(JSON.stringify(frame));
+    for (const connection of this.connectionsOf(memberId)) connection.send(frame);
+  }
+
+  /**
+   * Sends frames that must be looked up first, in the order of the calls, to those of a member's
+   * sockets that pass the gate now. If that fails the sockets are closed, so that they catch up.
+   */
+  async deliver<Sent extends Frame>(memberId: string, gate: Gate, lookUp: () => Promise<Sent[]>) {
+    if (!this.has(memberId)) return;
+    await this.#inTurn(memberId, async () => {
+      const connections = this.connectionsOf(memberId);
+      try {
+        const frames = await lookUp();
+        for (const connection of connections) {
+          const member = await connection.recheck();
+          if (member && !obstacleTo(gate, member)) frames.forEach(connection.send);
+        }
+      } catch (error) {
+        for (const connection of connections) connection.close(CLOSE_CODES.restart);
+        throw error;
+      }
+    });
   }
 
   closeAll(code: number): void {

@@ -4,10 +4,10 @@ import { blocks } from './tables';
 
 type MemberId = SQLWrapper | string;
 
-const hasNotBlocked = (blocker: MemberId, blocked: MemberId) =>
-  sql`not exists (select from ${blocks} where ${blocks.blockerId} = ${blocker} and ${blocks.blockedId} = ${blocked})`;
+export const hasBlocked = (blocker: MemberId, blocked: MemberId) =>
+  sql<boolean>`exists (select from ${blocks} where ${blocks.blockerId} = ${blocker} and ${blocks.blockedId} = ${blocked})`;
 
 /** True when neither member has blocked the other. */
 export function notBlocked(one: MemberId, other: MemberId): SQL<boolean> {
-  return sql`(${hasNotBlocked(one, other)} and ${hasNotBlocked(other, one)})`;
+  return sql`(not ${hasBlocked(one, other)} and not ${hasBlocked(other, one)})`;
 }

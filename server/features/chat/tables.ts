@@ -29,6 +29,12 @@ export const threads = pgTable(
     uniqueIndex('threads_requirement').on(table.requirementId, table.sellerId),
     index('threads_buyer').on(table.buyerId),
     index('threads_seller').on(table.sellerId),
+    index('threads_buyer_unread')
+      .on(table.buyerId)
+      .where(sql`buyer_read_seq < last_seq`),
+    index('threads_seller_unread')
+      .on(table.sellerId)
+      .where(sql`seller_read_seq < last_seq`),
   ],
 );
 
@@ -39,7 +45,6 @@ export const messages = pgTable(
     threadId: uuid()
       .notNull()
       .references(() => threads.id, { onDelete: 'cascade' }),
-    /** Counts from 1 in each thread with no gaps, so that a client can tell what it missed. */
     seq: integer().notNull(),
     senderId: participant(),
     clientId: text().notNull(),

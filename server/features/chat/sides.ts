@@ -1,0 +1,27 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+
+import { messages, threads } from './tables';
+
+// Each of these reads a row of `threads` from the side of one of its two members.
+
+const bySide = <Value>(memberId: string, asBuyer: unknown, asSeller: unknown) =>
+  sql<Value>`case when ${eq(threads.buyerId, memberId)} then ${asBuyer} else ${asSeller} end`;
+
+export const includes = (memberId: string): SQL =>
+  sql`(${eq(threads.buyerId, memberId)} or ${eq(threads.sellerId, memberId)})`;
+
+export const otherThan = (memberId: string) =>
+  bySide<string | null>(memberId, threads.sellerId, threads.buyerId);
+
+export const readSeqOf = (memberId: string) =>
+  bySide<number>(memberId, threads.buyerReadSeq, threads.sellerReadSeq);
+
+/** Spelt out for each side, so that the two indexes of unread threads serve it. */
+export const isUnreadBy = (memberId: string): SQL =>
+  sql`((${eq(threads.buyerId, memberId)} and ${threads.buyerReadSeq} < ${threads.lastSeq})
+    or (${eq(threads.sellerId, memberId)} and ${threads.sellerReadSeq} < ${threads.lastSeq}))`;
+
+/** Joins a thread to the messages that this member has yet to read. */
+export const unreadMessagesOf = (memberId: string): SQL =>
+  sql`${messages.threadId} = ${threads.id} and ${messages.seq} > ${readSeqOf(memberId)}
+    and ${messages.senderId} is distinct from ${memberId}`;
