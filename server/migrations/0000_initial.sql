@@ -325,6 +325,8 @@ CREATE UNIQUE INDEX "threads_listing" ON "threads" USING btree ("listing_id","bu
 CREATE UNIQUE INDEX "threads_requirement" ON "threads" USING btree ("requirement_id","seller_id");--> statement-breakpoint
 CREATE INDEX "threads_buyer" ON "threads" USING btree ("buyer_id");--> statement-breakpoint
 CREATE INDEX "threads_seller" ON "threads" USING btree ("seller_id");--> statement-breakpoint
+CREATE INDEX "threads_buyer_unread" ON "threads" USING btree ("buyer_id") WHERE buyer_read_seq < last_seq;--> statement-breakpoint
+CREATE INDEX "threads_seller_unread" ON "threads" USING btree ("seller_id") WHERE seller_read_seq < last_seq;--> statement-breakpoint
 CREATE INDEX "requirements_buyer" ON "requirements" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requirements_open" ON "requirements" USING btree ("species","carat_min","carat_max") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "requirements_open_newest" ON "requirements" USING btree ("created_at","id") WHERE status = 'open';--> statement-breakpoint
