@@ -80,7 +80,10 @@ export async function openMarketplace({ services: overrides = {}, web = {} } = {
     async reset() {
       await query(`delete from pgboss.job where state < 'active'`);
       await settle();
-      const tables = await query(`select tablename from pg_tables where schemaname = 'public'`);
+      // Threads go first: one statement cannot take both of a thread's members from under it.
+      const tables = await query(
+        `select tablename from pg_tables where schemaname = 'public' order by tablename <> 'threads'`,
+      );
       await ctx.db.$client.query(
         tables.map(({ tablename }) => `delete from ${tablename}`).join(';'),
       );
