@@ -77,6 +77,7 @@ export interface Filters extends Lists, Ranges {
 
 export const DEFAULT_CURRENCY = 'USD';
 export const DEFAULT_TOLERANCE_MM = 0.25;
+export const MAX_MM = 999.99;
 
 /** Where each bar of the carat histogram starts. It ends below the next, and the last never does. */
 export const CARAT_STOPS = [0, 0.3, 0.5, 0.7, 1, 1.5, 2, 2.5, 3, 4, 5, 7, 10, 15, 20];

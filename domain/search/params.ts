@@ -4,6 +4,7 @@ import {
   DEFAULT_CURRENCY,
   hasPriceRange,
   LIST_FILTERS,
+  MAX_MM,
   RANGES,
   SORTS,
   type Filters,
@@ -32,7 +33,7 @@ type Params = Record<string, unknown>;
 
 const carat = decimal(2).min(0).max(MAX_CARAT);
 const price = decimal(3).min(0).max(MAX_AMOUNT);
-const millimetres = decimal(2).max(999.99);
+const millimetres = decimal(2).max(MAX_MM);
 
 const LISTS = new Map<string, Schema>(
   LIST_FILTERS.flatMap((list) => [list, `${list}Not`].map((key) => [key, keyList(CHOICES[list])])),

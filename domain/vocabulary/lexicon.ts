@@ -62,8 +62,8 @@ export function termName(kind: NamedKind | 'origin' | 'market', key: string, lan
   return names[key];
 }
 
-/** A diamond's colour letter, "none" or "other" means something only where its kind is known. */
-const needsContext = (key: string) => /^([a-z]|none|other|unknown)$/.test(key);
+/** A grade of one letter means something only where its kind is known. */
+const needsContext = (key: string) => /^[a-z]$/.test(key);
 
 function buildLexicon(): Map<string, Term> {
   const terms = new Map<string, Term>();
@@ -77,7 +77,6 @@ function buildLexicon(): Map<string, Term> {
   for (const kind of Object.keys(SYNONYMS) as NamedKind[]) {
     for (const [key, name] of LANGUAGES.flatMap((one) => Object.entries(NAMES[one][kind])))
       add(name, { [kind]: key });
-    for (const key of Object.keys(en[kind])) add(key, { [kind]: key });
     for (const { key, phrase } of phrasesOf<string>(SYNONYMS[kind])) add(phrase, { [kind]: key });
   }
   for (const origin of COUNTRIES) for (const name of namesOfCountry(origin)) add(name, { origin });

@@ -118,7 +118,7 @@ export const HUE_WORDS: Synonyms<Hue> = {
   black: 'noire, 黑',
   white: 'blanche, 白',
   colourless: 'colorless',
-  multi: 'multicolor, multicoloured, multicolored',
+  multi: 'multi, multicolor, multicoloured, multicolored',
   colour_change: 'color change, colour changing, color changing, colour shift, color shift, cc',
 };
 

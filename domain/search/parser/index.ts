@@ -1,0 +1,73 @@
+import { speciesOf, type Species } from '@/domain/vocabulary';
+import { HUE_OF_VARIETY } from '@/domain/vocabulary/synonyms';
+
+import { mergeFilters, tidyFilters } from '../criteria';
+import { RANGES, type Filters } from '../filters';
+import { meaningOf, toClauses, type Clause } from './clauses';
+import type { ParseOptions, Piece } from './reader';
+import { scan } from './scan';
+import { gradeFilters, letterFilters, termFilters, type Setting } from './terms';
+
+/** The species that the text names, outright or by a variety such as tsavorite. */
+function speciesIn(clauses: Clause[]): Species[] {
+  const named = clauses.flatMap((clause) => {
+    const { species, variety, colour } = clause.deniedBy ? {} : meaningOf(clause);
+    const owners = variety && !colour && !HUE_OF_VARIETY[variety] ? speciesOf(variety) : [];
+    return species ?? (owners.length === 1 ? owners : []);
+  });
+  return [...new Set(named)];
+}
+
+/** Null when it contradicts an earlier measure, since then neither can be said to be meant. */
+function withMeasure(filters: Filters, measure: Filters): Filters | null {
+  const added = tidyFilters(measure);
+  const merged = { ...added, ...filters };
+  const isOverruled = (key: keyof Filters) => String(merged[key]) !== String(added[key]);
+  const isReversed = RANGES.some(
+    (range) => (merged[`${range}Min`] ?? 0) > (merged[`${range}Max`] ?? Infinity),
+  );
+  return isReversed || (Object.keys(added) as (keyof Filters)[]).some(isOverruled) ? null : merged;
+}
+
+function choicesOf(clause: Clause, setting: Setting): Filters | null {
+  if (clause.kind === 'term') return termFilters(clause, clause.meaning, setting);
+  if (clause.kind === 'grades') return gradeFilters(clause, clause.list, clause.values, setting);
+  return clause.kind === 'letters' ? letterFilters(clause, clause.letters, setting) : null;
+}
+
+function withClause(filters: Filters, clause: Clause, setting: Setting): Filters | null {
+  if (clause.kind === 'measure')
+    return clause.deniedBy ? null : withMeasure(filters, clause.filters);
+  const choices = choicesOf(clause, setting);
+  if (!choices) return null;
+  // "Natural" is kept, though it is the default, so that it can overrule an applied "lab-grown".
+  const labGrown = choices.labGrown ?? filters.labGrown;
+  return { ...mergeFilters(filters, choices), ...(labGrown === false && { labGrown }) };
+}
+
+function wordsOf(pieces: Piece[], typed: string): string {
+  const ordered = [...new Set(pieces)].sort((a, b) => a.start - b.start);
+  const parts = ordered.map(({ start, end }, index) => {
+    const gap = typed.slice(ordered[index - 1]?.end ?? start, start);
+    return (/^[-'’.&]?$/.test(gap) ? gap : ' ') + typed.slice(start, end);
+  });
+  return parts.join('');
+}
+
+/** Reads trade shorthand into filters. Whatever it cannot place is kept, as typed, in `text`. */
+export function parseSearch(typed: string, options: ParseOptions = {}): Filters {
+  const clauses = toClauses(scan(typed, options), typed);
+  const named = speciesIn(clauses);
+  const setting = { clauses, species: named.length > 0 ? named : (options.applied?.species ?? []) };
+
+  let filters: Filters = {};
+  const leftOver: Piece[] = [];
+  for (const clause of clauses) {
+    const next = withClause(filters, clause, setting);
+    if (next) filters = next;
+    else leftOver.push(clause, ...(clause.deniedBy ? [clause.deniedBy] : []));
+  }
+  const words = clauses.length > 0 ? wordsOf(leftOver, typed) : typed;
+  const text = words.replace(/[\s\0"“”«»]+/g, ' ').trim();
+  return text ? { ...filters, text } : filters;
+}
