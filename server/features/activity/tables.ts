@@ -43,7 +43,14 @@ export const events = pgTable(
     uniqueIndex('events_one_match')
       .on(table.requirementId, table.listingId)
       .where(sql`type = 'match'`),
+    // Each figure is counted from one of these alone, without visiting the table.
     index('events_seller_day').on(table.sellerId, table.day, table.listingId, table.type),
-    index('events_listing_day').on(table.listingId, table.day),
+    index('events_listing_day').on(table.listingId, table.day, table.type),
+    index('events_viewers')
+      .on(table.sellerId, table.day, table.actorId, table.actorCountry, table.actorCompanyType)
+      .where(sql`type = 'view'`),
+    index('events_asked_about')
+      .on(table.sellerId, table.listingId)
+      .where(sql`type = 'message'`),
   ],
 );

@@ -1,0 +1,4 @@
+export * from './demand';
+export * from './figures';
+export * from './insights';
+export * from './stones';
