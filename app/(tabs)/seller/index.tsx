@@ -1,4 +1,4 @@
 import { gated } from '@/components/access/gatedRoute';
-import { MissingScreen } from '@/components/shell/FallbackScreens';
+import { SellerHomeScreen } from '@/components/sellerHome/SellerHomeScreen';
 
-export default gated('seller', 'common.tabs.seller', MissingScreen);
+export default gated('seller', 'common.tabs.seller', SellerHomeScreen);

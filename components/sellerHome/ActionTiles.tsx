@@ -1,0 +1,95 @@
+import { router, type Href } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAwaitingOffersQuery } from '@/api/endpoints/analytics';
+import { useStockCountsQuery } from '@/api/endpoints/listings';
+import { Column, Icon, Row, Text, Touchable, type IconName } from '@/components/ui';
+import { RADIUS, SHADOWS, SPACE, TONES, type Tone } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { themedStyles, useColours } from '@/hooks/useTheme';
+
+export function ActionTiles() {
+  const onSale = useStockCountsQuery({}).currentData?.active;
+  const awaiting = useAwaitingOffersQuery().currentData?.count;
+  return (
+    <Column>
+      <Row gap={SPACE.between} align="stretch">
+        <Tile
+          name="stock"
+          icon="diamond-outline"
+          tone="brand"
+          href="/seller/stock"
+          count={onSale}
+        />
+        <Tile
+          name="incoming"
+          icon="file-tray-full-outline"
+          tone="green"
+          href="/seller/incoming"
+          count={awaiting}
+        />
+      </Row>
+      <Row gap={SPACE.between} align="stretch">
+        <Tile name="add" icon="add-circle-outline" tone="orange" href="/seller/edit/new" />
+        <Tile name="import" icon="cloud-upload-outline" tone="neutral" href="/seller/import" />
+        <Tile name="analytics" icon="stats-chart-outline" tone="brand" href="/seller/analytics" />
+      </Row>
+    </Column>
+  );
+}
+
+interface TileProps {
+  name: 'add' | 'stock' | 'incoming' | 'analytics' | 'import';
+  icon: IconName;
+  tone: Tone;
+  href: Href;
+  count?: number;
+}
+
+function Tile({ name, icon, tone, href, count }: TileProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const { fill } = TONES[tone];
+  const label = t(`analytics.home.tiles.${name}`);
+  return (
+    <Touchable
+      aria-label={count ? `${label} (${format.number(count)})` : label}
+      onPress={() => router.push(href)}
+      style={[styles.tile, { backgroundColor: useColours()[fill] }]}
+    >
+      <Row spread align="flex-start">
+        <Icon name={icon} size={26} colour="onFill" />
+        {!!count && (
+          <View style={styles.count}>
+            <Text variant="caption" weight="bold" colour={fill}>
+              {format.number(count)}
+            </Text>
+          </View>
+        )}
+      </Row>
+      <Text variant="label" colour="onFill">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  tile: {
+    flex: 1,
+    minHeight: 90,
+    justifyContent: 'space-between',
+    gap: SPACE.tight,
+    padding: SPACE.between,
+    borderRadius: RADIUS.feature,
+    boxShadow: SHADOWS.card,
+  },
+  count: {
+    paddingHorizontal: SPACE.small,
+    paddingVertical: 3,
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.onFill,
+  },
+}));
