@@ -1,14 +1,76 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useStonesInfiniteQuery } from '@/api/endpoints/search';
-import { StoneGrid } from '@/components/stone/StoneGrid';
-import { Screen } from '@/components/ui';
+import { Wordmark } from '@/components/shell/Wordmark';
+import { IconButton, Row, Screen } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useTheme';
+
+import { ChipBar } from './ChipBar';
+import { FilterPanel } from './filters/FilterPanel';
+import { FilterSheet } from './filters/FilterSheet';
+import { useCounts } from './filters/useCounts';
+import { PromptList } from './PromptList';
+import { Results } from './Results';
+import { SearchBar } from './SearchBar';
+import { SpeciesMenu } from './SpeciesMenu';
+import { usePrompts } from './usePrompts';
+import { useSearch } from './useSearch';
+
+function Shortcuts() {
+  const { t } = useTranslation();
+  return (
+    <Row gap={2} style={styles.shortcuts}>
+      <IconButton icon="heart-outline" label={t('discover.shortlist.title')} onPress={() => router.push('/shortlist')} />
+    </Row>
+  );
+}
 
 export function DiscoverScreen() {
   const { t } = useTranslation();
+  const isWide = useIsWide();
+  const search = useSearch();
+  const prompts = usePrompts(search);
+  const { counts, exact } = useCounts(search.asked);
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const control = { filters: search.filters, counts, onChange: search.apply };
+
+  // A wide window has the wordmark in its side rail.
+  const header = isWide ? null : (
+    <Row spread style={styles.wordmarkRow}>
+      <Wordmark />
+      <Shortcuts />
+    </Row>
+  );
+
   return (
-    <Screen plain title={t('common.tabs.discover')} width="full" scroll={false}>
-      <StoneGrid query={useStonesInfiniteQuery({})} empty={null} />
+    <Screen plain title={t('common.tabs.discover')} header={header} width="full" scroll={false}>
+      <Row gap={0} align="stretch" style={styles.fill}>
+        {isWide && <FilterPanel applied={search.asked} counts={counts} onApply={search.apply} />}
+        <View style={styles.fill}>
+          <Row style={[styles.searchRow, isWide && styles.wideSearchRow]}>
+            <SearchBar search={search} prompts={prompts} menu={<SpeciesMenu control={control} />} />
+            {isWide && <Shortcuts />}
+          </Row>
+          <ChipBar control={control} isTyping={search.isTyping} onOpenFilters={() => setSheetOpen(true)} />
+          <View style={styles.results}>
+            <Results filters={search.asked} sort={search.sort} counts={exact} fromDamagedLink={search.isDamaged} onChange={search.apply} />
+            <PromptList prompts={prompts} />
+          </View>
+        </View>
+      </Row>
+      {sheetOpen && <FilterSheet applied={search.filters} onApply={search.run} onClose={() => setSheetOpen(false)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  wordmarkRow: { minHeight: 56, paddingHorizontal: SPACE.gutter },
+  shortcuts: { marginRight: -SPACE.small },
+  searchRow: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.small },
+  wideSearchRow: { paddingTop: SPACE.gutter },
+  results: { flex: 1, marginTop: SPACE.tight },
+});

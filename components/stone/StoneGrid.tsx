@@ -1,65 +1,102 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type FlatList } from 'react-native';
 
-import { PagedList, Row, Skeleton, type PagedListProps } from '@/components/ui';
+import { Column, PagedList, Row, Skeleton, Text, type PagedListProps, type PagedQuery } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
+import { themedStyles } from '@/hooks/useTheme';
 
+import { gridRows, type GridRow } from './gridRows';
 import { StoneCard } from './StoneCard';
 
 const CARD_WIDTH = 210;
-const HALF_GAP = SPACE.between / 2;
+const SKELETON_ROWS = 3;
 
-/** Two columns of cards on a phone, and more as the room allows. */
-export function StoneGrid(list: Omit<PagedListProps<Listing>, 'renderItem'>) {
-  const { t } = useTranslation();
+export type StoneList = FlatList<GridRow<Listing>>;
+
+interface StoneGridProps extends Omit<PagedListProps<GridRow<Listing>>, 'query' | 'renderItem'> {
+  query: PagedQuery<Listing>;
+  /** Gives each run of stones a heading. It must keep its identity between renders. */
+  groupOf?(listing: Listing): string;
+  Card?: ComponentType<{ listing: Listing }>;
+}
+
+/** Two columns of cards on a phone, and more as the room allows. Only rows near the view are mounted. */
+export function StoneGrid({ query, groupOf, Card = StoneCard, ...list }: StoneGridProps) {
+  const styles = useStyles();
   const [width, setWidth] = useState(useWindowDimensions().width);
   const columns = Math.max(2, Math.floor(width / CARD_WIDTH));
-  const cell = [styles.cell, { width: `${100 / columns}%` } as const];
+
+  const pages = query.currentData?.pages;
+  const currentData = useMemo(() => {
+    const stones = pages?.flatMap((page) => page.items);
+    return stones && { pages: [{ items: gridRows(stones, columns, groupOf), nextCursor: null }] };
+  }, [pages, columns, groupOf]);
+
+  const renderRow = useCallback(
+    ({ item: { heading, cells } }: { item: GridRow<Listing> }) => (
+      <Column gap={SPACE.small}>
+        {!!heading && (
+          <Row style={styles.heading}>
+            <Text variant="badge" colour="secondary" role="heading" aria-level={2}>
+              {heading}
+            </Text>
+            <View style={styles.rule} />
+          </Row>
+        )}
+        <Row gap={SPACE.between} align="stretch">
+          {Array.from({ length: columns }, (_, column) => cells[column]).map((listing, column) => (
+            <View key={listing?.id ?? column} style={styles.fill}>
+              {listing && <Card listing={listing} />}
+            </View>
+          ))}
+        </Row>
+      </Column>
+    ),
+    [Card, columns, styles],
+  );
 
   return (
     // A screen that is hidden behind another measures zero, which must not reset the list.
-    <View
-      style={styles.frame}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
+    <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <PagedList
-        key={columns}
-        numColumns={columns}
+        query={{ ...query, currentData }}
+        renderItem={renderRow}
         width="full"
         windowSize={7}
-        initialNumToRender={4}
-        contentContainerStyle={styles.content}
-        renderItem={({ item }) => (
-          <View style={cell}>
-            <StoneCard listing={item} />
-          </View>
-        )}
-        skeleton={
-          <Row
-            wrap
-            gap={0}
-            role="progressbar"
-            aria-label={t('common.loading')}
-            style={styles.skeleton}
-          >
-            {Array.from({ length: columns * 3 }, (_, index) => (
-              <View key={index} style={cell}>
-                <Skeleton height={264} radius={RADIUS.card} />
-              </View>
-            ))}
-          </Row>
-        }
+        initialNumToRender={3}
+        skeleton={<GridSkeleton columns={columns} />}
         {...list}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { flex: 1 },
-  content: { paddingHorizontal: SPACE.gutter - HALF_GAP, paddingTop: SPACE.tight },
-  cell: { paddingHorizontal: HALF_GAP },
-  skeleton: { rowGap: SPACE.between },
-});
+function GridSkeleton({ columns }: { columns: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Column role="progressbar" aria-label={t('common.loading')}>
+      {Array.from({ length: SKELETON_ROWS }, (_, row) => (
+        <Row key={row} gap={SPACE.between}>
+          {Array.from({ length: columns }, (_, column) => (
+            <Column key={column} gap={SPACE.small} style={styles.blank}>
+              <Skeleton height={168} radius={RADIUS.card} />
+              <Skeleton width="75%" />
+              <Skeleton width="90%" height={10} />
+              <Skeleton width="45%" height={18} />
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  heading: { marginTop: SPACE.small },
+  rule: { flex: 1, height: 1, backgroundColor: colours.border },
+  blank: { flex: 1, paddingBottom: SPACE.section },
+}));

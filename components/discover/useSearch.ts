@@ -1,0 +1,62 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import { refineSearch } from '@/domain/discover/refining';
+import { LIMITS } from '@/domain/limits';
+import type { Filters, Sort } from '@/domain/search/filters';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useSearchText } from '@/hooks/useSearchText';
+import { useAppDispatch } from '@/hooks/useStore';
+import { searched } from '@/store/recentSearches';
+
+import { useSearchAddress } from './useSearchAddress';
+
+const PAUSE_MS = 150;
+// A word that is not understood is usually one that is half typed.
+const PAUSE_IN_A_WORD_MS = 700;
+
+/** Discover's search: the applied filters, and whatever is being typed over them. */
+export function useSearch() {
+  const dispatch = useAppDispatch();
+  const address = useSearchAddress();
+  // Typing belongs to one address, so arriving from a link or a saved search leaves none behind.
+  const [typing, setTyping] = useState<{ over: typeof address; text: string }>();
+  const text = typing?.over === address ? typing.text : address.text.slice(0, LIMITS.searchLength);
+  const setText = useCallback((typed: string) => setTyping({ over: address, text: typed }), [address]);
+
+  const { typed, suggestions } = useSearchText(text, address.filters);
+  const isTyping = text.trim() !== '';
+  const filters = useMemo(
+    () => (isTyping ? refineSearch(address.filters, typed) : address.filters),
+    [isTyping, address, typed],
+  );
+  const settled = useDebounced(filters, typed.text ? PAUSE_IN_A_WORD_MS : PAUSE_MS);
+
+  const apply = useCallback(
+    (next: Filters, sort?: Sort) => {
+      setText('');
+      address.go(next, sort);
+    },
+    [address, setText],
+  );
+
+  return {
+    text,
+    setText,
+    isTyping,
+    suggestions,
+    /** What the chips show, at every keystroke. */
+    filters,
+    /** What the server is asked for, once typing pauses. */
+    asked: isTyping ? settled : filters,
+    sort: address.sort,
+    isDamaged: address.isDamaged,
+    apply,
+    /** Applies a finished search, and keeps it among the recent ones. */
+    run(next: Filters, sort?: Sort) {
+      dispatch(searched(next));
+      apply(next, sort);
+    },
+  };
+}
+
+export type Search = ReturnType<typeof useSearch>;
