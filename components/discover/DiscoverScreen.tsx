@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CompareLink } from '@/components/compare/CompareLink';
+import { NoticeBell } from '@/components/notices/NoticeBell';
 import { Wordmark } from '@/components/shell/Wordmark';
 import { IconButton, Row, Screen } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
@@ -23,7 +25,9 @@ function Shortcuts() {
   const { t } = useTranslation();
   return (
     <Row gap={2} style={styles.shortcuts}>
+      <CompareLink />
       <IconButton icon="heart-outline" label={t('discover.shortlist.title')} onPress={() => router.push('/shortlist')} />
+      <NoticeBell />
     </Row>
   );
 }

@@ -38,6 +38,7 @@ export const Results = memo(function Results(props: ResultsProps) {
   return (
     <StoneGrid
       ref={list}
+      testID="results"
       query={isStale ? { ...stones, currentData: stones.data } : stones}
       groupOf={isPriceSort(sort) && !isStale ? priceGroup : undefined}
       ListHeaderComponent={isEmpty ? null : <ResultsHeader {...props} />}
