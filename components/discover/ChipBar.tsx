@@ -43,9 +43,12 @@ export function ChipBar({ control, isTyping, onOpenFilters }: ChipBarProps) {
     );
 
   const besidesMenu = criteria.filter(
-    (one) => !(species.length === 1 && one.kind === 'choice' && one.list === 'species' && !one.excluded),
+    (one) =>
+      !(species.length === 1 && one.kind === 'choice' && one.list === 'species' && !one.excluded),
   );
-  const groups = QUICK_GROUPS.filter((group) => group !== 'variety' || varietiesOf(species).length > 0);
+  const groups = QUICK_GROUPS.filter(
+    (group) => group !== 'variety' || varietiesOf(species).length > 0,
+  );
   const open = groups.find((group) => group === opened);
 
   return (
@@ -54,7 +57,10 @@ export function ChipBar({ control, isTyping, onOpenFilters }: ChipBarProps) {
         <Chip
           look="solid"
           icon="options-outline"
-          label={dotted(t('discover.filters.title'), criteria.length > 0 && String(criteria.length))}
+          label={dotted(
+            t('discover.filters.title'),
+            criteria.length > 0 && String(criteria.length),
+          )}
           onPress={onOpenFilters}
         />
         <CriterionChips criteria={besidesMenu} control={control} />
@@ -71,9 +77,18 @@ export function ChipBar({ control, isTyping, onOpenFilters }: ChipBarProps) {
         <ClearAllButton {...control} />
       </ChipScroller>
       {open && (
-        <View key={open} role="group" aria-label={t(`discover.groups.${open}`)} style={styles.options}>
+        <View
+          key={open}
+          role="group"
+          aria-label={t(`discover.groups.${open}`)}
+          style={styles.options}
+        >
           <ChipScroller>
-            {open === 'carat' ? <CaratPills control={control} /> : <FacetPills facet={open} control={control} />}
+            {open === 'carat' ? (
+              <CaratPills control={control} />
+            ) : (
+              <FacetPills facet={open} control={control} />
+            )}
           </ChipScroller>
         </View>
       )}

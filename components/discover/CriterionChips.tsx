@@ -7,7 +7,13 @@ import { useFilterLabels } from '@/hooks/useFilterLabels';
 import type { FilterControl } from './filters/control';
 
 /** A chip for each thing asked for, which takes it off again. */
-export function CriterionChips({ criteria, control }: { criteria: Criterion[]; control: FilterControl }) {
+export function CriterionChips({
+  criteria,
+  control,
+}: {
+  criteria: Criterion[];
+  control: FilterControl;
+}) {
   const { t } = useTranslation();
   const labels = useFilterLabels();
   return criteria.map((criterion) => {

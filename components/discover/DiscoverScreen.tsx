@@ -26,7 +26,11 @@ function Shortcuts() {
   return (
     <Row gap={2} style={styles.shortcuts}>
       <CompareLink />
-      <IconButton icon="heart-outline" label={t('discover.shortlist.title')} onPress={() => router.push('/shortlist')} />
+      <IconButton
+        icon="heart-outline"
+        label={t('discover.shortlist.title')}
+        onPress={() => router.push('/shortlist')}
+      />
       <NoticeBell />
     </Row>
   );
@@ -58,14 +62,30 @@ export function DiscoverScreen() {
             <SearchBar search={search} prompts={prompts} menu={<SpeciesMenu control={control} />} />
             {isWide && <Shortcuts />}
           </Row>
-          <ChipBar control={control} isTyping={search.isTyping} onOpenFilters={() => setSheetOpen(true)} />
+          <ChipBar
+            control={control}
+            isTyping={search.isTyping}
+            onOpenFilters={() => setSheetOpen(true)}
+          />
           <View style={styles.results}>
-            <Results filters={search.asked} sort={search.sort} counts={exact} fromDamagedLink={search.isDamaged} onChange={search.apply} />
+            <Results
+              filters={search.asked}
+              sort={search.sort}
+              counts={exact}
+              fromDamagedLink={search.isDamaged}
+              onChange={search.apply}
+            />
             <PromptList prompts={prompts} />
           </View>
         </View>
       </Row>
-      {sheetOpen && <FilterSheet applied={search.filters} onApply={search.run} onClose={() => setSheetOpen(false)} />}
+      {sheetOpen && (
+        <FilterSheet
+          applied={search.filters}
+          onApply={search.run}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,11 @@ import { ClearAllButton } from './filters/ClearAllButton';
 import type { ResultsProps } from './ResultsHeader';
 
 /** Never a dead end: post the search as a requirement, or drop the filter that empties it. */
-export function NoResults({ filters, sort, onChange }: Pick<ResultsProps, 'filters' | 'sort' | 'onChange'>) {
+export function NoResults({
+  filters,
+  sort,
+  onChange,
+}: Pick<ResultsProps, 'filters' | 'sort' | 'onChange'>) {
   const { t } = useTranslation();
   const { currentData: relaxations = [] } = useRelaxationsQuery(filters);
 

@@ -30,7 +30,12 @@ export function PromptList({ prompts: { offered, active } }: { prompts: Prompts 
   if (offered.length === 0) return null;
 
   return (
-    <View role="group" aria-label={t('discover.prompts.label')} style={styles.panel} {...KEEPS_FOCUS}>
+    <View
+      role="group"
+      aria-label={t('discover.prompts.label')}
+      style={styles.panel}
+      {...KEEPS_FOCUS}
+    >
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.list}>
         {offered.map((prompt, index) => {
           const { source, label, note, choose } = prompt;
@@ -42,7 +47,12 @@ export function PromptList({ prompts: { offered, active } }: { prompts: Prompts 
                     {t(`discover.prompts.${source}`)}
                   </Text>
                   {source === 'recent' && (
-                    <Button compact variant="plain" label={t('common.clear')} onPress={() => dispatch(recentSearchesCleared())} />
+                    <Button
+                      compact
+                      variant="plain"
+                      label={t('common.clear')}
+                      onPress={() => dispatch(recentSearchesCleared())}
+                    />
                   )}
                 </Row>
               )}
@@ -55,7 +65,11 @@ export function PromptList({ prompts: { offered, active } }: { prompts: Prompts 
                 <Text variant="small" weight="medium" numberOfLines={2} style={styles.label}>
                   {label}
                 </Text>
-                <Text variant="caption" weight="medium" colour={source === 'saved' ? 'orange' : 'secondary'}>
+                <Text
+                  variant="caption"
+                  weight="medium"
+                  colour={source === 'saved' ? 'orange' : 'secondary'}
+                >
                   {note}
                 </Text>
               </Touchable>

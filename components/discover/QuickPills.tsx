@@ -33,7 +33,9 @@ export function CaratPills({ control: { filters, counts, onChange } }: { control
         label={format.caratRange(band.min, band.max)}
         note={counts && format.number(stonesInBand(counts.caratHistogram, band))}
         selected={selected}
-        onPress={() => onChange(selected ? withoutGroup(filters, 'carat') : { ...filters, caratMin, caratMax })}
+        onPress={() =>
+          onChange(selected ? withoutGroup(filters, 'carat') : { ...filters, caratMin, caratMax })
+        }
       />
     );
   });

@@ -31,7 +31,9 @@ export const Results = memo(function Results(props: ResultsProps) {
 
   const priceGroup = useCallback(
     ({ priceOnRequest, currency }: Listing) =>
-      priceOnRequest ? t('discover.chips.priceOnRequest.yes') : t('discover.results.pricedIn', { currency }),
+      priceOnRequest
+        ? t('discover.chips.priceOnRequest.yes')
+        : t('discover.results.pricedIn', { currency }),
     [t],
   );
 

@@ -28,7 +28,11 @@ function SortMenu({ sort, onChange }: { sort: Sort; onChange(sort?: Sort): void 
   const [label, value] = [t('discover.sort.title'), t(`discover.sort.${sort}`)];
   return (
     <>
-      <Touchable aria-label={t('common.labelled', { label, value })} onPress={() => setOpen(true)} style={styles.sort}>
+      <Touchable
+        aria-label={t('common.labelled', { label, value })}
+        onPress={() => setOpen(true)}
+        style={styles.sort}
+      >
         <Icon name="swap-vertical" size={18} colour="brand" />
         <Text variant="label" colour="brand">
           {value}
@@ -53,7 +57,15 @@ function HiddenByPrice({ counts, currency }: { counts: SearchCounts; currency?: 
     otherCurrency > 0 && t('discover.results.otherCurrency', { total: otherCurrency, currency }),
     onRequest > 0 && t('discover.results.onRequest', { total: onRequest }),
   );
-  return <Banner tone="neutral" icon="eye-off-outline" message={reasons && t('discover.results.hidden', { count: otherCurrency + onRequest, reasons })} />;
+  return (
+    <Banner
+      tone="neutral"
+      icon="eye-off-outline"
+      message={
+        reasons && t('discover.results.hidden', { count: otherCurrency + onRequest, reasons })
+      }
+    />
+  );
 }
 
 export function ResultsHeader({ filters, sort, counts, fromDamagedLink, onChange }: ResultsProps) {

@@ -26,7 +26,7 @@ export function SearchBar({ search, prompts, menu }: SearchBarProps) {
   const showsMenu = useIsWide() || !isInUse;
 
   return (
-    <View role="search" style={[styles.pill, prompts.focused && styles.focused]}>
+    <View style={[styles.pill, prompts.focused && styles.focused]}>
       {showsMenu && menu}
       <TextInput
         aria-label={t('discover.box.label')}
@@ -48,7 +48,13 @@ export function SearchBar({ search, prompts, menu }: SearchBarProps) {
       />
       <Row gap={0} align="stretch" {...KEEPS_FOCUS}>
         {search.text !== '' && (
-          <IconButton icon="close-circle" size={20} colour="placeholder" label={t('discover.box.clear')} onPress={() => search.setText('')} />
+          <IconButton
+            icon="close-circle"
+            size={20}
+            colour="placeholder"
+            label={t('discover.box.clear')}
+            onPress={() => search.setText('')}
+          />
         )}
         <Touchable aria-label={t('common.search')} onPress={prompts.submit} style={styles.go}>
           <Icon name="search" size={22} colour="onBrand" />

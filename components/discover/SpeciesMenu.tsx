@@ -24,7 +24,9 @@ export function SpeciesMenu({ control }: { control: FilterControl }) {
   const chosen = options.filter(({ selected }) => selected);
   const [title, all] = [t('discover.groups.species'), t('discover.box.allSpecies')];
   const shown =
-    chosen.length > 1 ? t('discover.box.speciesCount', { total: chosen.length }) : (chosen[0]?.label ?? all);
+    chosen.length > 1
+      ? t('discover.box.speciesCount', { total: chosen.length })
+      : (chosen[0]?.label ?? all);
 
   function choose(values: string[]) {
     const species = values.filter((value) => isOneOf(SPECIES, value));
@@ -33,7 +35,11 @@ export function SpeciesMenu({ control }: { control: FilterControl }) {
 
   return (
     <>
-      <Touchable aria-label={t('common.labelled', { label: title, value: shown })} onPress={() => setOpen(true)} style={styles.menu}>
+      <Touchable
+        aria-label={t('common.labelled', { label: title, value: shown })}
+        onPress={() => setOpen(true)}
+        style={styles.menu}
+      >
         <Text variant="label" numberOfLines={1} style={styles.name}>
           {shown}
         </Text>
@@ -53,7 +59,13 @@ export function SpeciesMenu({ control }: { control: FilterControl }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  menu: { maxWidth: '42%', flexDirection: 'row', alignItems: 'center', gap: SPACE.tight, paddingLeft: 14 },
+  menu: {
+    maxWidth: '42%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+    paddingLeft: 14,
+  },
   name: { flexShrink: 1 },
   rule: { width: 1, height: 20, marginLeft: SPACE.tight, backgroundColor: colours.border },
 }));

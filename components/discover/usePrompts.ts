@@ -44,7 +44,11 @@ export function usePrompts(search: Search) {
     }));
 
   const startingPoints = (): Prompt[] => [
-    ...recent.map((filters): Prompt => ({ source: 'recent', label: labels.summary(filters), choose: () => run(filters) })),
+    ...recent.map((filters): Prompt => ({
+      source: 'recent',
+      label: labels.summary(filters),
+      choose: () => run(filters),
+    })),
     ...(recent.length > 0 ? [] : EXAMPLES).map((example): Prompt => {
       const label = t(`discover.prompts.examples.${example}`);
       return { source: 'example', label, choose: () => search.setText(`${label} `) };

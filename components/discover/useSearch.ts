@@ -21,7 +21,10 @@ export function useSearch() {
   // Typing belongs to one address, so arriving from a link or a saved search leaves none behind.
   const [typing, setTyping] = useState<{ over: typeof address; text: string }>();
   const text = typing?.over === address ? typing.text : address.text.slice(0, LIMITS.searchLength);
-  const setText = useCallback((typed: string) => setTyping({ over: address, text: typed }), [address]);
+  const setText = useCallback(
+    (typed: string) => setTyping({ over: address, text: typed }),
+    [address],
+  );
 
   const { typed, suggestions } = useSearchText(text, address.filters);
   const isTyping = text.trim() !== '';

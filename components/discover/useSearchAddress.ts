@@ -2,7 +2,12 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useMemo } from 'react';
 
 import type { Filters, Sort } from '@/domain/search/filters';
-import { checkFilters, filtersFromParams, filtersToParams, sortFromParams } from '@/domain/search/params';
+import {
+  checkFilters,
+  filtersFromParams,
+  filtersToParams,
+  sortFromParams,
+} from '@/domain/search/params';
 
 export const addressParams = (filters: Filters, sort: Sort) => ({
   ...filtersToParams(filters),
@@ -22,7 +27,8 @@ export function useSearchAddress() {
       /** A link may bring words for the search box, as the API's `q` does. */
       text: String(params.q ?? ''),
       isDamaged: !checkFilters(params).ok,
-      go: (filters: Filters, order = sort) => navigation.replaceParams(addressParams(filters, order)),
+      go: (filters: Filters, order = sort) =>
+        navigation.replaceParams(addressParams(filters, order)),
     };
   }, [address, navigation]);
 }

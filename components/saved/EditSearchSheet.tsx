@@ -7,14 +7,23 @@ import type { SavedSearch } from '@/domain/search/types';
 import { useForm } from '@/hooks/useForm';
 import { toast } from '@/utils/toast';
 
-export function EditSearchSheet({ search: { id, name }, onClose }: { search: SavedSearch; onClose(): void }) {
+export function EditSearchSheet({
+  search: { id, name },
+  onClose,
+}: {
+  search: SavedSearch;
+  onClose(): void;
+}) {
   const { t } = useTranslation();
   const [rename] = useRenameSearchMutation();
   const [deleteSearch, deletion] = useDeleteSearchMutation();
   const form = useForm({
     initialValues: { name },
     schema: searchNameSchema,
-    onSubmit: (input) => rename({ id, ...input }).unwrap().then(onClose),
+    onSubmit: (input) =>
+      rename({ id, ...input })
+        .unwrap()
+        .then(onClose),
   });
 
   async function remove() {
@@ -26,9 +35,28 @@ export function EditSearchSheet({ search: { id, name }, onClose }: { search: Sav
   return (
     <Sheet visible title={t('discover.searches.title')} onClose={onClose}>
       <Banner tone="danger" message={form.failure?.message} />
-      <TextField label={t('discover.searches.name')} maxLength={SEARCH_NAME_LENGTH} selectTextOnFocus onSubmitEditing={form.submit} {...form.field('name')} />
-      <Button needsConnection label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
-      <Button needsConnection variant="tinted" tone="danger" icon="trash-outline" label={t('discover.searches.delete')} busy={deletion.isLoading} onPress={remove} />
+      <TextField
+        label={t('discover.searches.name')}
+        maxLength={SEARCH_NAME_LENGTH}
+        selectTextOnFocus
+        onSubmitEditing={form.submit}
+        {...form.field('name')}
+      />
+      <Button
+        needsConnection
+        label={t('common.save')}
+        busy={form.isSubmitting}
+        onPress={form.submit}
+      />
+      <Button
+        needsConnection
+        variant="tinted"
+        tone="danger"
+        icon="trash-outline"
+        label={t('discover.searches.delete')}
+        busy={deletion.isLoading}
+        onPress={remove}
+      />
     </Sheet>
   );
 }

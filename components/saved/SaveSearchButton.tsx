@@ -17,7 +17,10 @@ export function SaveSearchButton({ filters, sort }: { filters: Filters; sort: So
   const { t } = useTranslation();
   const labels = useFilterLabels();
   const key = filtersKey(filters);
-  const { data: searches } = useSavedSearchesQuery(undefined, { skip: !key, refetchOnMountOrArgChange: false });
+  const { data: searches } = useSavedSearchesQuery(undefined, {
+    skip: !key,
+    refetchOnMountOrArgChange: false,
+  });
   const [saveSearch, { isLoading }] = useSaveSearchMutation();
   if (!key) return null;
 

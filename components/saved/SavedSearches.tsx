@@ -5,7 +5,19 @@ import { StyleSheet } from 'react-native';
 
 import { useMarkSearchOpenedMutation } from '@/api/endpoints/search';
 import { addressParams } from '@/components/discover/useSearchAddress';
-import { Badge, Card, Column, EmptyState, IconButton, IconCircle, QueryView, Row, Text, Touchable, type Query } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  Column,
+  EmptyState,
+  IconButton,
+  IconCircle,
+  QueryView,
+  Row,
+  Text,
+  Touchable,
+  type Query,
+} from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { SavedSearch } from '@/domain/search/types';
 import { useFilterLabels } from '@/hooks/useFilterLabels';
@@ -48,7 +60,13 @@ function SavedSearchCard({ search, onEdit }: { search: SavedSearch; onEdit(): vo
           </Row>
         </Column>
       </Touchable>
-      <IconButton icon="ellipsis-vertical" size={20} colour="secondary" label={t('discover.searches.edit', { name })} onPress={onEdit} />
+      <IconButton
+        icon="ellipsis-vertical"
+        size={20}
+        colour="secondary"
+        label={t('discover.searches.edit', { name })}
+        onPress={onEdit}
+      />
     </Card>
   );
 }
@@ -61,13 +79,18 @@ export function SavedSearches({ query }: { query: Query<SavedSearch[]> }) {
       <QueryView query={query}>
         {(searches) =>
           searches.length > 0 ? (
-            searches.map((search) => <SavedSearchCard key={search.id} search={search} onEdit={() => setEdited(search)} />)
+            searches.map((search) => (
+              <SavedSearchCard key={search.id} search={search} onEdit={() => setEdited(search)} />
+            ))
           ) : (
             <EmptyState
               icon="bookmark-outline"
               title={t('discover.shortlist.noSearches')}
               help={t('discover.shortlist.noSearchesHelp')}
-              action={{ label: t('discover.shortlist.browse'), onPress: () => router.dismissTo('/discover') }}
+              action={{
+                label: t('discover.shortlist.browse'),
+                onPress: () => router.dismissTo('/discover'),
+              }}
             />
           )
         }

@@ -16,7 +16,10 @@ export function SavedStones() {
           icon="heart-outline"
           title={t('discover.shortlist.noStones')}
           help={t('discover.shortlist.noStonesHelp')}
-          action={{ label: t('discover.shortlist.browse'), onPress: () => router.dismissTo('/discover') }}
+          action={{
+            label: t('discover.shortlist.browse'),
+            onPress: () => router.dismissTo('/discover'),
+          }}
         />
       }
     />

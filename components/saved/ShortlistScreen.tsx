@@ -27,8 +27,16 @@ export function ShortlistScreen() {
           value={showsSearches ? 'searches' : 'stones'}
           onChange={(tab) => router.setParams({ tab })}
           options={[
-            { value: 'stones', label: t('discover.shortlist.stones'), count: stones?.listingIds.length },
-            { value: 'searches', label: t('discover.shortlist.searches'), count: searches.data?.length },
+            {
+              value: 'stones',
+              label: t('discover.shortlist.stones'),
+              count: stones?.listingIds.length,
+            },
+            {
+              value: 'searches',
+              label: t('discover.shortlist.searches'),
+              count: searches.data?.length,
+            },
           ]}
         />
       }

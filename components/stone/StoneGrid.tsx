@@ -2,7 +2,15 @@ import { useCallback, useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type FlatList } from 'react-native';
 
-import { Column, PagedList, Row, Skeleton, Text, type PagedListProps, type PagedQuery } from '@/components/ui';
+import {
+  Column,
+  PagedList,
+  Row,
+  Skeleton,
+  Text,
+  type PagedListProps,
+  type PagedQuery,
+} from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
 import { themedStyles } from '@/hooks/useTheme';
@@ -59,7 +67,10 @@ export function StoneGrid({ query, groupOf, Card = StoneCard, ...list }: StoneGr
 
   return (
     // A screen that is hidden behind another measures zero, which must not reset the list.
-    <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
       <PagedList
         query={{ ...query, currentData }}
         renderItem={renderRow}

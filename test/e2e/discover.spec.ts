@@ -45,7 +45,10 @@ test('acceptance 5: filters narrow results', async ({ market, openAs }) => {
   expect(queryOf(page)).toEqual({ species: 'sapphire' });
 });
 
-test('a typed search is widened, saved, and later shows what is new', async ({ market, openAs }) => {
+test('a typed search is widened, saved, and later shows what is new', async ({
+  market,
+  openAs,
+}) => {
   const { seller, listings } = await stock(market, [
     { carat: 2.4, origin: 'MG' },
     { carat: 2.6, origin: 'MG', shape: 'cushion' },
@@ -96,7 +99,10 @@ test('a typed search is widened, saved, and later shows what is new', async ({ m
   await expect(shown(page, 'Nothing new')).toBeVisible();
 });
 
-test('in a wide window a damaged link opens, and slow replies hold nothing up', async ({ market, openAs }) => {
+test('in a wide window a damaged link opens, and slow replies hold nothing up', async ({
+  market,
+  openAs,
+}) => {
   await stock(market, [
     { carat: 1, price: 900, currency: 'EUR' },
     { carat: 2, priceOnRequest: true },
@@ -137,7 +143,10 @@ test('in a wide window a damaged link opens, and slow replies hold nothing up', 
   await expect.poll(() => queryOf(page).caratMin).toBe('4');
 });
 
-test('1,000 cards scroll by with few mounted, and the place is kept on return', async ({ market, openAs }) => {
+test('1,000 cards scroll by with few mounted, and the place is kept on return', async ({
+  market,
+  openAs,
+}) => {
   const { listings } = await stock(market, [{ carat: 0.01 }]);
   await copyListing(market, listings[0].id, 999);
   const page = await openAs(await market.buyer(), '/discover');

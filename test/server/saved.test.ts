@@ -11,7 +11,11 @@ const market = freshMarketplace();
 const idsOf = ({ items }) => items.map(({ id }) => id);
 
 test('saved stones are listed last saved first, for their saver alone', async () => {
-  const [seller, buyer, other] = [await market.seller(), await market.buyer(), await market.buyer()];
+  const [seller, buyer, other] = [
+    await market.seller(),
+    await market.buyer(),
+    await market.buyer(),
+  ];
   const [a, b, c] = [await seller.publish(), await seller.publish(), await seller.publish()];
   for (const { id } of [b, a, c, b]) {
     await buyer.put(`/saved/${id}`);
@@ -35,7 +39,9 @@ test('a save counts once for each buyer, and never for the seller', async () => 
   await Promise.all([buyer.put(path), buyer.put(path), seller.put(path)]);
   await buyer.delete(path);
   await buyer.put(path);
-  expect(await market.query(`select actor_id from events where type = 'save'`)).toEqual([{ actor_id: buyer.id }]);
+  expect(await market.query(`select actor_id from events where type = 'save'`)).toEqual([
+    { actor_id: buyer.id },
+  ]);
 });
 
 test('only a stone on sale can be saved', async () => {
@@ -51,7 +57,15 @@ test('a stone that has gone stays in the list without its terms', async () => {
   await buyer.put(`/saved/${id}`);
   await seller.patch(`/listings/${id}`, { status: 'paused', price: 4200 });
   expect((await buyer.get('/saved')).items).toMatchObject([
-    { id, status: 'paused', carat: 2, price: null, pricePerCarat: null, certNumber: null, stockNumber: null },
+    {
+      id,
+      status: 'paused',
+      carat: 2,
+      price: null,
+      pricePerCarat: null,
+      certNumber: null,
+      stockNumber: null,
+    },
   ]);
 
   await seller.patch(`/listings/${id}`, { status: 'active' });

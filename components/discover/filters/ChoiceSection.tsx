@@ -47,7 +47,11 @@ export function ChoiceSection({ facet, control, children }: ChoiceSectionProps) 
       title={title}
       action={
         few.length < options.length && (
-          <Touchable aria-label={t('common.labelled', { label: title, value: more })} onPress={() => setShowsAll(!showsAll)} style={styles.more}>
+          <Touchable
+            aria-label={t('common.labelled', { label: title, value: more })}
+            onPress={() => setShowsAll(!showsAll)}
+            style={styles.more}
+          >
             <Text variant="small" colour="secondary">
               {more}
             </Text>

@@ -9,5 +9,12 @@ import type { FilterControl } from './control';
 export function ClearAllButton({ filters, onChange }: Omit<FilterControl, 'counts'>) {
   const { t } = useTranslation();
   if (criteriaOf(filters).length === 0) return null;
-  return <Button compact variant="plain" label={t('discover.filters.clearAll')} onPress={() => onChange({})} />;
+  return (
+    <Button
+      compact
+      variant="plain"
+      label={t('discover.filters.clearAll')}
+      onPress={() => onChange({})}
+    />
+  );
 }

@@ -30,7 +30,11 @@ function AnyReportPill({ control: { filters, counts, onChange } }: { control: Fi
       note={byLab ? format.number(byLab.reduce((sum, count) => sum + count, 0)) : undefined}
       selected={!!filters.certified}
       onPress={() =>
-        onChange(filters.certified ? withoutGroup(filters, 'certified') : { ...withoutGroup(filters, 'certLab'), certified: true })
+        onChange(
+          filters.certified
+            ? withoutGroup(filters, 'certified')
+            : { ...withoutGroup(filters, 'certLab'), certified: true },
+        )
       }
     />
   );

@@ -20,7 +20,11 @@ interface FilterPanelProps {
 }
 
 /** The filters beside the results. With the cards in view, each sound change applies by itself. */
-export const FilterPanel = memo(function FilterPanel({ applied, counts, onApply }: FilterPanelProps) {
+export const FilterPanel = memo(function FilterPanel({
+  applied,
+  counts,
+  onApply,
+}: FilterPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [edit, setEdit] = useState<{ over: Filters; draft: Filters }>();
@@ -41,7 +45,11 @@ export const FilterPanel = memo(function FilterPanel({ applied, counts, onApply 
         </Text>
         <ClearAllButton filters={filters} onChange={onChange} />
       </Row>
-      <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.form}
+      >
         <FilterForm control={{ filters, counts, onChange }} />
       </ScrollView>
     </View>
@@ -49,7 +57,17 @@ export const FilterPanel = memo(function FilterPanel({ applied, counts, onApply 
 });
 
 const useStyles = themedStyles((colours) => ({
-  panel: { width: 340, borderRightWidth: 1, borderColor: colours.border, backgroundColor: colours.card },
-  heading: { minHeight: 64, marginHorizontal: SPACE.gutter, borderBottomWidth: 1, borderColor: colours.border },
+  panel: {
+    width: 340,
+    borderRightWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+  },
+  heading: {
+    minHeight: 64,
+    marginHorizontal: SPACE.gutter,
+    borderBottomWidth: 1,
+    borderColor: colours.border,
+  },
   form: { padding: SPACE.gutter, paddingTop: SPACE.tight },
 }));

@@ -29,7 +29,9 @@ export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps) {
   function buttonLabel() {
     if (!sound) return t('discover.filters.faulty');
     if (total === undefined) return t('discover.filters.show');
-    return total > 0 ? t('discover.filters.showTotal', { count: total }) : t('discover.filters.showNone');
+    return total > 0
+      ? t('discover.filters.showTotal', { count: total })
+      : t('discover.filters.showNone');
   }
 
   function apply() {

@@ -28,7 +28,8 @@ export function RangeSection({ range, control, problems }: RangeSectionProps) {
   const isPrice = range !== 'carat';
   const keys = { min: `${range}Min`, max: `${range}Max` } as const;
   const bounds = { min: filters[keys.min], max: filters[keys.max] };
-  const isUnderstood = (bounds.min ?? bounds.max) !== undefined && !(problems[keys.min] ?? problems[keys.max]);
+  const isUnderstood =
+    (bounds.min ?? bounds.max) !== undefined && !(problems[keys.min] ?? problems[keys.max]);
 
   const change = ({ min, max }: Bounds) =>
     onChange({ ...filters, ...(isPrice && { currency }), [keys.min]: min, [keys.max]: max });

@@ -123,7 +123,12 @@ const useStyles = themedStyles((colours) => ({
   },
   barInRange: { backgroundColor: colours.chart },
   control: { height: TOUCH_TARGET, justifyContent: 'center' },
-  track: { height: TRACK, marginHorizontal: THUMB / 2, borderRadius: RADIUS.round, backgroundColor: colours.border },
+  track: {
+    height: TRACK,
+    marginHorizontal: THUMB / 2,
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.border,
+  },
   chosen: { position: 'absolute', height: TRACK, backgroundColor: colours.brand },
   side: { position: 'absolute', height: TOUCH_TARGET, overflow: 'hidden', cursor: 'pointer' },
   slider: { position: 'absolute', height: TOUCH_TARGET },

@@ -29,7 +29,13 @@ export function ShapeTiles({ options }: { options: FacetOption[] }) {
             {isOneOf(SHAPES, value) && (
               <ShapeIcon shape={value} colour={count === 0 && !selected ? 'faint' : 'brand'} />
             )}
-            <Text weight="semibold" align="center" colour={selected ? 'brand' : 'text'} maxFontSizeMultiplier={1.2} style={styles.name}>
+            <Text
+              weight="semibold"
+              align="center"
+              colour={selected ? 'brand' : 'text'}
+              maxFontSizeMultiplier={1.2}
+              style={styles.name}
+            >
               {label}
             </Text>
             <Text variant="caption" colour="secondary" style={styles.count}>

@@ -15,7 +15,13 @@ const TOLERANCES_MM = [0.1, DEFAULT_TOLERANCE_MM, 0.5, 1];
 
 const hasSize = ({ lengthMm, widthMm }: Filters) => (lengthMm ?? widthMm) !== undefined;
 
-export function SizeSection({ control: { filters, onChange }, problems }: { control: FilterControl; problems: Problems }) {
+export function SizeSection({
+  control: { filters, onChange },
+  problems,
+}: {
+  control: FilterControl;
+  problems: Problems;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const change = (next: Filters) => onChange(hasSize(next) ? next : withoutGroup(next, 'size'));

@@ -15,7 +15,10 @@ export interface FacetOption extends Option {
   toggle(): void;
 }
 
-export function useFacetOptions(facet: Facet, { filters, counts, onChange }: FilterControl): FacetOption[] {
+export function useFacetOptions(
+  facet: Facet,
+  { filters, counts, onChange }: FilterControl,
+): FacetOption[] {
   const labels = useFilterLabels();
   const format = useFormat();
   const tally = counts?.facets[facet];
