@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Listing, ListingFields } from '@/domain/listing';
+import type { Variety } from '@/domain/vocabulary';
 
 import { useFormat } from './useFormat';
 import { useVocabulary } from './useVocabulary';
@@ -10,6 +11,14 @@ export type Stone = ListingFields & Pick<Listing, 'pricePerCarat'>;
 
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
+
+/** Varieties that are the trade's name for a colour, and say it more exactly than the hue does. */
+// prettier-ignore
+const TRADE_COLOURS: (Variety | null)[] = [
+  'royal_blue', 'cornflower', 'padparadscha', 'teal', 'parti', 'pigeon_blood', 'muzo_green',
+  'cobalt', 'lavender', 'lagoon', 'bi_colour', 'watermelon', 'santa_maria', 'imperial',
+  'london_blue', 'swiss_blue', 'sky_blue', 'smoky', 'rose', 'black',
+];
 
 /** The lines by which a stone is described, the same on every screen. */
 export function useStoneText() {
@@ -32,9 +41,9 @@ export function useStoneText() {
       const names = { species: term('species', species), variety: term('variety', variety) };
       return withWeight(carat, t('common.varietyOfSpecies', names));
     },
-    /** "Cushion · Royal blue", "Oval · Orange · Padparadscha", "Round · E · VS1" */
+    /** "Cushion · Royal blue", "Oval · Green · Tsavorite", "Round · E · VS1" */
     look({ species, shape, colour, variety, clarity }: Stone) {
-      const showsColour = colour && !variety?.split('_').includes(colour);
+      const showsColour = colour && !TRADE_COLOURS.includes(variety);
       return dotted(
         shape && term('shape', shape),
         showsColour && term('colour', colour),

@@ -1,6 +1,6 @@
 import { tidyFilters, toggleChoice, valuesOf } from '../search/criteria';
 import { CHOICES, type Facet, type Filters } from '../search/filters';
-import { claritiesOf, coloursOf, VARIETIES, varietiesOf } from '../vocabulary';
+import { claritiesOf, coloursOf, COUNTRIES, VARIETIES, varietiesOf } from '../vocabulary';
 
 export type Tally = Record<string, number>;
 
@@ -9,7 +9,14 @@ const FOLLOWING_SPECIES = ['variety', 'colour', 'clarity'] as const;
 /** Lists with no order of their own, where the commonest values come first. */
 const RANKED: Facet[] = ['origin', 'market', 'certLab', 'variety'];
 
+/** Among countries with no stones, those that a dealer would think of come first. */
+const LEADING_COUNTRIES = {
+  origin: ['LK', 'MM', 'MZ', 'MG', 'CO', 'ZM', 'TZ', 'BR'],
+  market: ['TH', 'HK', 'IN', 'LK', 'US', 'AE', 'CH', 'BE'],
+};
+
 function fitting(facet: Facet, { species = [] }: Filters): readonly string[] {
+  if (facet === 'origin' || facet === 'market') return [...LEADING_COUNTRIES[facet], ...COUNTRIES];
   if (facet === 'variety') return species.length > 0 ? varietiesOf(species) : VARIETIES;
   if (facet === 'colour') return coloursOf(species);
   return facet === 'clarity' ? claritiesOf(species) : CHOICES[facet];
