@@ -31,11 +31,12 @@ export function useFilterLabels() {
     return max === undefined ? t('discover.chips.from', { price }) : price;
   }
 
-  /** "8 × 6 mm ±0.25" */
-  function size({ lengthMm, widthMm, toleranceMm }: Of<'size'>): string {
-    const sides = [lengthMm, widthMm].filter((side) => side !== undefined).map(format.number);
-    return t(lengthMm ? 'discover.chips.size' : 'discover.chips.width', {
-      size: sides.join(' × '),
+  /** "8 × 6 mm ±0.25", "Any × 6 mm ±0.25" */
+  function size({ lengthMm, widthMm, depthMm, toleranceMm }: Of<'size'>): string {
+    const sides = [lengthMm, widthMm, depthMm];
+    const upToLastGiven = sides.filter((_, index) => sides.slice(index).some(Boolean));
+    return t('discover.chips.size', {
+      size: upToLastGiven.map((side) => (side ? format.number(side) : t('common.any'))).join(' × '),
       tolerance: format.number(toleranceMm),
     });
   }

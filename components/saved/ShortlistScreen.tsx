@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSavedIdsQuery } from '@/api/endpoints/saved';
 import { useSavedSearchesQuery } from '@/api/endpoints/search';
+import { CompareLink } from '@/components/compare/CompareLink';
 import { Screen, UnderlineTabs } from '@/components/ui';
 
 import { SavedSearches } from './SavedSearches';
@@ -19,6 +20,7 @@ export function ShortlistScreen() {
     <Screen
       title={title}
       back="/discover"
+      actions={<CompareLink />}
       width="wide"
       scroll={showsSearches}
       subheader={

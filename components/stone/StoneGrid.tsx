@@ -11,7 +11,7 @@ import {
   type PagedListProps,
   type PagedQuery,
 } from '@/components/ui';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { CONTENT_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -31,10 +31,17 @@ interface StoneGridProps extends Omit<PagedListProps<GridRow<Listing>>, 'query' 
 }
 
 /** Two columns of cards on a phone, and more as the room allows. Only rows near the view are mounted. */
-export function StoneGrid({ query, groupOf, Card = StoneCard, ...list }: StoneGridProps) {
+export function StoneGrid({
+  query,
+  groupOf,
+  Card = StoneCard,
+  width = 'full',
+  ...list
+}: StoneGridProps) {
   const styles = useStyles();
-  const [width, setWidth] = useState(useWindowDimensions().width);
-  const columns = Math.max(2, Math.floor(width / CARD_WIDTH));
+  const [room, setRoom] = useState(useWindowDimensions().width);
+  const used = width === 'full' ? room : Math.min(room, CONTENT_WIDTH[width]);
+  const columns = Math.max(2, Math.floor(used / CARD_WIDTH));
 
   const pages = query.currentData?.pages;
   const currentData = useMemo(() => {
@@ -69,12 +76,12 @@ export function StoneGrid({ query, groupOf, Card = StoneCard, ...list }: StoneGr
     // A screen that is hidden behind another measures zero, which must not reset the list.
     <View
       style={styles.fill}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
     >
       <PagedList
         query={{ ...query, currentData }}
         renderItem={renderRow}
-        width="full"
+        width={width}
         windowSize={7}
         initialNumToRender={3}
         skeleton={<GridSkeleton columns={columns} />}

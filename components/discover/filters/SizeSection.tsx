@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Column, Row, Segmented } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
 import { withoutGroup } from '@/domain/search/criteria';
 import { DEFAULT_TOLERANCE_MM, type Filters } from '@/domain/search/filters';
 import type { Problems } from '@/domain/validation';
@@ -12,8 +11,9 @@ import { FigureField } from './FigureField';
 import { FilterSection } from './FilterSection';
 
 const TOLERANCES_MM = [0.1, DEFAULT_TOLERANCE_MM, 0.5, 1];
+const SIDES = ['lengthMm', 'widthMm', 'depthMm'] as const;
 
-const hasSize = ({ lengthMm, widthMm }: Filters) => (lengthMm ?? widthMm) !== undefined;
+const hasSize = (filters: Filters) => SIDES.some((side) => filters[side] !== undefined);
 
 export function SizeSection({
   control: { filters, onChange },
@@ -29,12 +29,12 @@ export function SizeSection({
   return (
     <FilterSection title={t('discover.groups.size')}>
       <Column>
-        <Row gap={SPACE.between} align="flex-start">
-          {(['lengthMm', 'widthMm'] as const).map((side) => (
+        <Row align="flex-start">
+          {SIDES.map((side) => (
             <FigureField
               key={side}
-              label={t(`discover.filters.${side}`)}
-              prefix={t(`discover.filters.${side}`)}
+              label={t(`discover.filters.${side}.name`)}
+              prefix={t(`discover.filters.${side}.letter`)}
               value={filters[side]}
               problem={problems[side]}
               onChange={(value) => change({ ...filters, [side]: value })}
