@@ -1,5 +1,7 @@
-import { and, eq, ne, not, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, not, type SQL } from 'drizzle-orm';
 
+import { responseMoves } from '@/domain/finder/lifecycle';
+import { REQUIREMENT_STATUSES } from '@/domain/finder/statuses';
 import { OWN_VIEWS, type OwnRequirement } from '@/domain/finder/types';
 import { keyOf, object } from '@/domain/validation';
 import type { Page } from '@/domain/wire';
@@ -16,6 +18,14 @@ import { responses } from './tables';
 
 const viewSchema = object({ view: keyOf(OWN_VIEWS) });
 
+const awaitsDecision = and(
+  eq(responses.status, 'sent'),
+  inArray(
+    requirements.status,
+    REQUIREMENT_STATUSES.filter((status) => responseMoves(status, 'sent').includes('accepted')),
+  ),
+);
+
 function selectOwn(ctx: Context, buyerId: string, which?: SQL) {
   const received = and(
     eq(responses.requirementId, requirements.id),
@@ -25,7 +35,7 @@ function selectOwn(ctx: Context, buyerId: string, which?: SQL) {
     .select({
       ...requirementColumns,
       responseCount: ctx.db.$count(responses, and(received, ne(responses.status, 'withdrawn'))),
-      undecidedCount: ctx.db.$count(responses, and(received, eq(responses.status, 'sent'))),
+      undecidedCount: ctx.db.$count(responses, and(received, awaitsDecision)),
     })
     .from(requirements)
     .innerJoin(profiles, eq(profiles.id, requirements.buyerId))
