@@ -2,34 +2,29 @@ import { useTranslation } from 'react-i18next';
 
 import { CRITERIA_LISTS, type CriteriaList } from '@/domain/finder/criteria';
 import type { Criteria, RequirementFields, RequirementName } from '@/domain/finder/types';
-import type { Company } from '@/domain/member';
 import { MAX_CARAT, MIN_CARAT } from '@/domain/vocabulary';
 
+import { useFilterLabels } from './useFilterLabels';
 import { useFormat } from './useFormat';
 import { dotted } from './useStoneText';
-import { useVocabulary, type Term } from './useVocabulary';
+import { useVocabulary } from './useVocabulary';
 
 /** The lines by which a requirement is described, the same on every screen. */
 export function useRequirementText() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { term, country } = useVocabulary();
+  const { term } = useVocabulary();
+  const { choice } = useFilterLabels();
 
   const weight = ({ caratMin, caratMax }: RequirementName) =>
     caratMin > MIN_CARAT || caratMax < MAX_CARAT ? format.caratRange(caratMin, caratMax) : null;
 
-  function choice(list: CriteriaList, value: string): string {
-    const kind = CRITERIA_LISTS[list];
-    if (kind === 'origin' || kind === 'market') return country(value);
-    return term(kind, value as Term<typeof kind>);
-  }
-
   const choices = (criteria: Criteria, list: CriteriaList) =>
-    criteria[list].map((value) => choice(list, value)).join(t('finder.listSeparator'));
+    criteria[list]
+      .map((value) => choice(CRITERIA_LISTS[list], value))
+      .join(t('finder.listSeparator'));
 
   return {
-    weight,
-    choice,
     choices,
     /** "Royal blue Sapphire · 2–3 ct" */
     title(wanted: RequirementName) {
@@ -62,8 +57,5 @@ export function useRequirementText() {
       if (min && max) return min === max ? max : `${min}–${max}`;
       return max ? t('finder.budgetUpTo', { max }) : min && t('finder.budgetFrom', { min });
     },
-    /** "Jewelry house · France" */
-    company: (company: Company) =>
-      dotted(term('companyType', company.companyType), country(company.country)),
   };
 }

@@ -1,4 +1,4 @@
 import { gated } from '@/components/access/gatedRoute';
-import { MissingScreen } from '@/components/shell/FallbackScreens';
+import { FinderScreen } from '@/components/finder/FinderScreen';
 
-export default gated('member', 'common.tabs.finder', MissingScreen);
+export default gated('member', 'common.tabs.finder', FinderScreen);

@@ -8,7 +8,7 @@ import { CompanyName } from '@/components/access/CompanyName';
 import { Badge, Card, Divider, Icon, Row, Text } from '@/components/ui';
 import { SPACE, type Tone } from '@/constants/theme';
 import type { RequirementStatus } from '@/domain/finder/statuses';
-import type { Criteria, Requirement } from '@/domain/finder/types';
+import type { Requirement } from '@/domain/finder/types';
 import type { Instant } from '@/domain/wire';
 import { useRequirementText } from '@/hooks/useRequirementText';
 import { dotted } from '@/hooks/useStoneText';
@@ -49,37 +49,29 @@ export function TimeLeft({ requirement }: { requirement: Requirement }) {
   );
 }
 
-export function RequirementHeading({ wanted }: { wanted: Criteria & { quantity?: number } }) {
-  const { t } = useTranslation();
-  const text = useRequirementText();
-  const { quantity: pieces = 1 } = wanted;
-  return (
-    <Row gap={SPACE.between}>
-      <WantedGem wanted={wanted} />
-      <View style={styles.fill}>
-        <Text variant="row">{text.title(wanted)}</Text>
-        <Text variant="caption" colour="secondary" numberOfLines={2}>
-          {dotted(pieces > 1 && t('common.pieces', { pieces }), text.summary(wanted))}
-        </Text>
-      </View>
-    </Row>
-  );
-}
-
 /** What every card of a requirement begins with: the stone, the budget and the time left. */
 export function RequirementBrief({ requirement }: { requirement: Requirement }) {
   const { t } = useTranslation();
-  const budget = useRequirementText().budget(requirement);
+  const text = useRequirementText();
+  const budget = text.budget(requirement);
+  const pieces = requirement.quantity;
   return (
     <>
-      <RequirementHeading wanted={requirement} />
+      <Row gap={SPACE.between}>
+        <WantedGem wanted={requirement} />
+        <View style={styles.fill}>
+          <Text variant="row">{text.title(requirement)}</Text>
+          <Text variant="caption" colour="secondary" numberOfLines={2}>
+            {dotted(pieces > 1 && t('common.pieces', { pieces }), text.summary(requirement))}
+          </Text>
+        </View>
+      </Row>
       <Row spread wrap>
         <Text weight={budget ? 'bold' : 'medium'} colour={budget ? 'brand' : 'secondary'}>
           {budget ?? t('finder.openBudget')}
         </Text>
         <TimeLeft requirement={requirement} />
       </Row>
-      <Divider />
     </>
   );
 }
@@ -97,6 +89,7 @@ export function RequirementCard({ requirement, unread, children }: RequirementCa
   return (
     <Card unread={unread} onPress={() => router.push(`/seller/incoming/${requirement.id}`)}>
       <RequirementBrief requirement={requirement} />
+      <Divider />
       <Row spread>
         <CompanyName
           company={requirement.buyer}

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Column, Icon, Row, Text } from '@/components/ui';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { CRITERIA_LISTS, LIST_NAMES } from '@/domain/finder/criteria';
+import type { Requirement } from '@/domain/finder/types';
+import { useFormat } from '@/hooks/useFormat';
+import { useRequirementText } from '@/hooks/useRequirementText';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { RequirementBadge, TimeLeft } from './RequirementCard';
+import { WantedGem } from './WantedGem';
+
+/** A member's own words, on a requirement or a response. */
+export function Remark({ text }: { text: string }) {
+  const styles = useStyles();
+  if (!text) return null;
+  return (
+    <Row align="flex-start" style={styles.remark}>
+      <Icon name="chatbubble-outline" size={17} colour="secondary" />
+      <Text variant="small" selectable style={styles.fill}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/** All that a requirement says. A list that allows anything is left out. */
+export function RequirementFacts({ requirement }: { requirement: Requirement }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const text = useRequirementText();
+
+  const facts = [
+    ...LIST_NAMES.map((list) => [
+      t(`stone.fields.${CRITERIA_LISTS[list]}`),
+      text.choices(requirement, list),
+    ]),
+    [t('stone.fields.growth'), requirement.labGrown ? t('common.labGrown') : ''],
+    [t('finder.quantity'), t('finder.pieces', { count: requirement.quantity })],
+    [t('finder.deadline'), format.date(requirement.deadline)],
+  ].filter(([, value]) => value);
+
+  return (
+    <Card style={styles.card}>
+      <Row gap={SPACE.between}>
+        <WantedGem wanted={requirement} size={56} />
+        <Column gap={SPACE.tight} style={styles.fill}>
+          <Text variant="section" role="heading" aria-level={2}>
+            {text.title(requirement)}
+          </Text>
+          <Row wrap>
+            <RequirementBadge status={requirement.status} />
+            {requirement.status === 'open' && <TimeLeft requirement={requirement} />}
+          </Row>
+        </Column>
+      </Row>
+      <Row spread wrap style={styles.budget}>
+        <Text variant="small" colour="secondary">
+          {t('finder.totalBudget')}
+        </Text>
+        <Text variant="row" weight="bold" colour="brand">
+          {text.budget(requirement) ?? t('finder.openBudget')}
+        </Text>
+      </Row>
+      <View style={styles.facts}>
+        {facts.map(([label, value]) => (
+          <View key={label} style={styles.fact}>
+            <Text variant="caption" colour="secondary">
+              {label}
+            </Text>
+            <Text variant="label">{value}</Text>
+          </View>
+        ))}
+      </View>
+      <Remark text={requirement.notes} />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  card: { borderRadius: RADIUS.feature },
+  fill: { flex: 1 },
+  budget: {
+    padding: SPACE.between,
+    borderRadius: RADIUS.input,
+    backgroundColor: colours.brandTint,
+  },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.small },
+  fact: { width: '50%', paddingRight: SPACE.small },
+  remark: { padding: SPACE.between, borderRadius: RADIUS.input, backgroundColor: colours.inset },
+}));

@@ -1,0 +1,80 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOffersInfiniteQuery } from '@/api/endpoints/offers';
+import { Column, EmptyState, PagedList, Segmented } from '@/components/ui';
+import { lowestPerCarat, OFFER_SORTS, sortOffers, type OfferSort } from '@/domain/finder/comparing';
+import type { Requirement } from '@/domain/finder/types';
+
+import { RequirementFacts } from '../RequirementFacts';
+import { ReceivedOffer } from './ReceivedOffer';
+
+interface ReceivedOffersProps {
+  requirement: Requirement;
+  stoneCount: number;
+  onSeeStones(): void;
+}
+
+export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: ReceivedOffersProps) {
+  const { t } = useTranslation();
+  const [sort, setSort] = useState<OfferSort>('newest');
+  const query = useOffersInfiniteQuery(requirement.id);
+  const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
+
+  // An order by price is true only of all the offers, so every page is fetched.
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+
+  const offers = useMemo(
+    () =>
+      sortOffers(
+        currentData?.pages.flatMap((page) => page.items) ?? [],
+        sort,
+        requirement.currency,
+      ),
+    [currentData, sort, requirement.currency],
+  );
+  const lowest = hasNextPage ? undefined : lowestPerCarat(offers);
+  const isOpen = requirement.status === 'open';
+  const seeStones = {
+    label: t('finder.detail.seeStones', { count: stoneCount }),
+    onPress: onSeeStones,
+  };
+
+  return (
+    <PagedList
+      query={{
+        ...query,
+        currentData: currentData && { pages: [{ items: offers, nextCursor: null }] },
+      }}
+      ListHeaderComponent={
+        <Column>
+          <RequirementFacts requirement={requirement} />
+          {offers.length > 1 && (
+            <Segmented
+              label={t('finder.detail.sort.label')}
+              options={OFFER_SORTS.map((value) => ({
+                value,
+                label: t(`finder.detail.sort.${value}`),
+              }))}
+              value={sort}
+              onChange={setSort}
+            />
+          )}
+        </Column>
+      }
+      renderItem={({ item }) => (
+        <ReceivedOffer offer={item} requirement={requirement} isLowest={item === lowest} />
+      )}
+      empty={
+        <EmptyState
+          icon="pricetags-outline"
+          title={t(isOpen ? 'finder.detail.waiting' : 'finder.noResponses')}
+          help={t(isOpen ? 'finder.detail.waitingHelp' : 'finder.detail.noneCameHelp')}
+          action={isOpen && stoneCount > 0 ? seeStones : undefined}
+        />
+      }
+    />
+  );
+}
