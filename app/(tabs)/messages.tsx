@@ -1,4 +1,4 @@
 import { gated } from '@/components/access/gatedRoute';
-import { MissingScreen } from '@/components/shell/FallbackScreens';
+import { MessagesScreen } from '@/components/chat/MessagesScreen';
 
-export default gated('member', 'common.tabs.messages', MissingScreen);
+export default gated('member', 'common.tabs.messages', MessagesScreen);

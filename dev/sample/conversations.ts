@@ -1,4 +1,106 @@
-import type { Cast } from './members';
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
+
+import { and, desc, eq, isNotNull, lt } from 'drizzle-orm';
+
+import type { Species } from '@/domain/vocabulary';
+import { openListingThread } from '@/server/features/chat/opening';
+import { markRead, postMessage } from '@/server/features/chat/posting';
+import { listings, type ListingRow } from '@/server/features/listings/tables';
+import { prepareImage } from '@/server/features/uploads/images';
+import { fileKey, storeUpload } from '@/server/features/uploads/storage';
+import type { Context } from '@/server/platform/context';
+import { found } from '@/server/platform/refusal';
+import { word } from '@/server/platform/wording';
+
+import { SCRIPTS, type Line, type Particulars } from './conversationScripts';
+import type { Cast, SampleMember } from './members';
 import type { Timeline } from './timeline';
 
-export async function seedConversations(_timeline: Timeline, _cast: Cast): Promise<void> {}
+const MINUTES_A_DAY = 1440;
+
+type Pair = Record<'buyer' | 'seller', SampleMember>;
+
+/** Buyer, seller, species, script, days since its last line, and whether that line has been read. */
+const CONVERSATIONS: [string, string, Species, keyof typeof SCRIPTS, number, boolean][] = [
+  ['Maison Verlaine', 'Kalu Valley', 'sapphire', 'haggle', 0.02, false],
+  ['Maison Verlaine', 'Esmeraldas', 'emerald', 'pair', 0.2, false],
+  ['Maison Verlaine', 'Silom Lantern', 'ruby', 'memo', 1.3, true],
+  ['Maison Verlaine', 'Nahetal', 'tourmaline', 'enquiry', 2.1, false],
+  ['Maison Verlaine', 'Meru Ridge', 'tanzanite', 'deal', 9, true],
+  ['Wren & Alder', 'Kalu Valley', 'ruby', 'enquiry', 0.1, false],
+  ['Jade Gate', 'Kalu Valley', 'alexandrite', 'memo', 0.6, false],
+  ['Saffron Hill', 'Kalu Valley', 'garnet', 'deal', 4, true],
+  ['Kalu Valley', 'Beruwala', 'spinel', 'pair', 6, true],
+];
+
+async function latestCertified(ctx: Context, sellerId: string, species: Species) {
+  return found(
+    await ctx.db
+      .select()
+      .from(listings)
+      .where(
+        and(
+          eq(listings.sellerId, sellerId),
+          eq(listings.species, species),
+          eq(listings.status, 'active'),
+          eq(listings.pieces, 1),
+          eq(listings.labGrown, false),
+          lt(listings.publishedAt, ctx.now()),
+          isNotNull(listings.askingPrice),
+          isNotNull(listings.certLab),
+        ),
+      )
+      .orderBy(desc(listings.publishedAt))
+      .limit(1),
+  );
+}
+
+function particularsOf(stone: ListingRow, { buyer, seller }: Pair): Particulars {
+  const firstName = ({ displayName }: SampleMember) => displayName.replace(/ .*/, '');
+  const money = new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency: stone.currency,
+    maximumSignificantDigits: 3,
+  });
+  return {
+    buyer: firstName(buyer),
+    seller: firstName(seller),
+    stone: `${stone.carat?.toFixed(2)} ct ${stone.species}`,
+    size: `${stone.lengthMm} × ${stone.widthMm} mm`,
+    report: word('en', `vocabulary.certLab.${stone.certLab ?? 'gia'}`),
+    price: (share) => money.format((stone.price ?? 0) * share),
+  };
+}
+
+/** A copy of the stone's last picture, as its seller would send it. */
+async function photoOf(ctx: Context, { photos, sellerId }: ListingRow): Promise<string> {
+  const original = await ctx.files.read(fileKey(path.basename(photos.at(-1) ?? ''), 'full'));
+  return storeUpload(ctx, sellerId, 'message', await prepareImage(await buffer(original)));
+}
+
+export async function seedConversations(timeline: Timeline, cast: Cast): Promise<void> {
+  const members = [...cast.buyers, ...cast.sellers];
+  const named = (name: string) =>
+    found(members.filter(({ companyName }) => companyName.startsWith(name)));
+
+  for (const [buyer, seller, species, script, quietDays, isRead] of CONVERSATIONS) {
+    const pair = { buyer: named(buyer), seller: named(seller) };
+    const stone = await latestCertified(timeline.daysAgo(quietDays + 2), pair.seller.id, species);
+    const lines: Line[] = SCRIPTS[script](particularsOf(stone, pair));
+    let days = quietDays + lines.reduce((sum, [, minutes]) => sum + minutes, 0) / MINUTES_A_DAY;
+    const threadId = await openListingThread(timeline.daysAgo(days), pair.buyer.id, stone.id);
+    const readAll = ({ id }: SampleMember) =>
+      markRead(timeline.daysAgo(days), id, { threadId, seq: lines.length });
+
+    for (const [from, minutes, text, photo] of lines) {
+      days -= minutes / MINUTES_A_DAY;
+      const ctx = timeline.daysAgo(days);
+      const photoUrl = photo && (await photoOf(ctx, stone));
+      await readAll(pair[from]);
+      await postMessage(ctx, pair[from].id, { threadId, clientId: randomUUID(), text, photoUrl });
+    }
+    if (isRead) await Promise.all([readAll(pair.buyer), readAll(pair.seller)]);
+  }
+}

@@ -1,6 +1,6 @@
+import type { Requirement } from '../finder/types';
 import type { Listing } from '../listing';
 import type { Company, Role } from '../member';
-import type { Shape, Species } from '../vocabulary';
 import type { Instant } from '../wire';
 
 export interface Message {
@@ -16,15 +16,6 @@ export interface Message {
   createdAt: Instant;
 }
 
-/** As much of a requirement as a thread pins. */
-export interface RequirementSummary {
-  id: string;
-  species: Species;
-  shapes: Shape[];
-  caratMin: number;
-  caratMax: number;
-}
-
 /** Why a thread takes no more messages. */
 export type ClosedReason = 'deleted' | 'you_blocked' | 'unavailable';
 
@@ -38,7 +29,7 @@ export interface Thread {
   listingId: string | null;
   listing: Listing | null;
   requirementId: string | null;
-  requirement: RequirementSummary | null;
+  requirement: Requirement | null;
   lastMessage: Message | null;
   lastMessageAt: Instant | null;
   unreadCount: number;

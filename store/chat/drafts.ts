@@ -10,7 +10,7 @@ const slice = createSlice({
   initialState,
   reducers: {
     draftChanged({ byThread }, { payload }: PayloadAction<{ threadId: string; text: string }>) {
-      if (payload.text.trim()) byThread[payload.threadId] = payload.text;
+      if (payload.text) byThread[payload.threadId] = payload.text;
       else delete byThread[payload.threadId];
     },
   },

@@ -6,6 +6,7 @@ import { keyOf, object, text } from '@/domain/validation';
 import type { Page } from '@/domain/wire';
 import { events } from '@/server/features/activity/tables';
 import { hasBlocked } from '@/server/features/blocking/between';
+import { presentRequirement, selectRequirements } from '@/server/features/finder/reading';
 import { requirements } from '@/server/features/finder/tables';
 import { listingsById } from '@/server/features/listings/reading';
 import { listings } from '@/server/features/listings/tables';
@@ -29,18 +30,22 @@ function closedReasonOf(row: {
   return row.theyBlocked ? 'unavailable' : null;
 }
 
+async function requirementsById(ctx: Context, ids: string[]) {
+  const rows =
+    ids.length > 0 ? await selectRequirements(ctx).where(inArray(requirements.id, ids)) : [];
+  return new Map(rows.map((one) => [one.row.id, presentRequirement(one, ctx.now())]));
+}
+
 async function threadsSeenBy(
   ctx: Context,
   memberId: string,
   which: SQL,
   orderBy: SQL[] = [],
 ): Promise<Thread[]> {
-  const { id, species, shapes, caratMin, caratMax } = requirements;
   const rows = await ctx.db
     .select({
       thread: threads,
       other: companyColumns,
-      requirement: { id, species, shapes, caratMin, caratMax },
       lastMessage: messages,
       unreadCount: sql<number>`(select count(*)::int from ${messages} where ${unreadMessagesOf(memberId)})`,
       youBlocked: hasBlocked(memberId, profiles.id),
@@ -48,14 +53,17 @@ async function threadsSeenBy(
     })
     .from(threads)
     .leftJoin(profiles, eq(profiles.id, otherThan(memberId)))
-    .leftJoin(requirements, eq(requirements.id, threads.requirementId))
     .leftJoin(messages, and(eq(messages.threadId, threads.id), eq(messages.seq, threads.lastSeq)))
     .where(and(which, includes(memberId)))
     .orderBy(...orderBy);
   const listingIds = rows.flatMap(({ thread }) => thread.listingId ?? []);
-  const stones = await listingsById(ctx, listingIds, memberId);
+  const requirementIds = rows.flatMap(({ thread }) => thread.requirementId ?? []);
+  const [stones, wanted] = await Promise.all([
+    listingsById(ctx, listingIds, memberId),
+    requirementsById(ctx, requirementIds),
+  ]);
 
-  return rows.map(({ thread, requirement, lastMessage, unreadCount, ...row }) => {
+  return rows.map(({ thread, lastMessage, unreadCount, ...row }) => {
     const isBuyer = thread.buyerId === memberId;
     const other = thread.buyerId && thread.sellerId ? (row.other as Thread['other']) : null;
     return {
@@ -66,7 +74,7 @@ async function threadsSeenBy(
       listingId: thread.listingId,
       listing: stones.get(thread.listingId ?? '') ?? null,
       requirementId: thread.requirementId,
-      requirement,
+      requirement: wanted.get(thread.requirementId ?? '') ?? null,
       lastMessage: lastMessage && presentMessage(lastMessage),
       lastMessageAt: thread.lastMessageAt?.toISOString() ?? null,
       unreadCount,
