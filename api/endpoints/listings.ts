@@ -34,6 +34,11 @@ export const listingsApi = api.injectEndpoints({
       query: (id) => ({ path: pathOf(id) }),
       providesTags: ['Listing'],
     }),
+    /** Never served from the cache, or a save could put back what was changed elsewhere. */
+    listingToEdit: build.query<Listing, { id: string; openedAt: number }>({
+      query: ({ id }) => ({ path: pathOf(id) }),
+      keepUnusedDataFor: 0,
+    }),
     similarStones: build.query<Page<Listing>, string>({
       query: (id) => ({ path: `${pathOf(id)}/similar` }),
       providesTags: ['Search'],
@@ -53,6 +58,11 @@ export const listingsApi = api.injectEndpoints({
       query: (params) => ({ path: '/listings/mine/counts', params }),
       providesTags: ['Stock'],
     }),
+  }),
+});
+
+const stockChangesApi = listingsApi.injectEndpoints({
+  endpoints: (build) => ({
     /** Declared as a mutation because it is asked for on a press, and must never be cached. */
     stockIds: build.mutation<{ ids: string[] }, StockQuery>({
       query: (params) => ({ path: '/listings/mine/ids', params }),
@@ -79,6 +89,19 @@ export const listingsApi = api.injectEndpoints({
         }
         return { data: outcome };
       },
+      // A long list is fetched again page by page, so the moved rows leave it without waiting.
+      async onQueryStarted({ to }, { dispatch, getState, queryFulfilled }) {
+        const outcome = await queryFulfilled.catch(() => null);
+        const moved = new Set(outcome?.data.movedIds);
+        for (const list of listingsApi.util.selectCachedArgsForQuery(getState(), 'stock')) {
+          if (!list.status || list.status === to) continue;
+          dispatch(
+            listingsApi.util.updateQueryData('stock', list, ({ pages }) => {
+              for (const page of pages) page.items = page.items.filter(({ id }) => !moved.has(id));
+            }),
+          );
+        }
+      },
       invalidatesTags: STOCK_TAGS,
     }),
   }),
@@ -86,12 +109,15 @@ export const listingsApi = api.injectEndpoints({
 
 export const {
   useListingQuery,
+  useListingToEditQuery,
   useSimilarStonesQuery,
   useSellerCompanyQuery,
   useStockInfiniteQuery,
   useStockCountsQuery,
+} = listingsApi;
+export const {
   useStockIdsMutation,
   useSaveListingMutation,
   useDeleteDraftMutation,
   useMoveStockMutation,
-} = listingsApi;
+} = stockChangesApi;

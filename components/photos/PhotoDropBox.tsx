@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, IconCircle, Row, Text, type IconName } from '@/components/ui';
-import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { Button, Row } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
 import type { PickedPhoto } from '@/utils/photos';
 
+import { DropBox, type DropBoxProps } from './DropBox';
 import { usePhotoSources } from './usePhotoSources';
 
 interface SourceProps {
@@ -18,11 +18,10 @@ interface SourceProps {
 
 export function PhotoSourceButtons({ limit, onPicked, onCamera }: SourceProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { fromCamera, fromGallery } = usePhotoSources(limit, onPicked);
   const look = { compact: true, variant: 'tinted', style: styles.source } as const;
   return (
-    <Row gap={SPACE.between} style={styles.sources}>
+    <Row wrap gap={SPACE.between} style={styles.sources}>
       <Button
         icon="camera-outline"
         label={t('stone.photos.camera')}
@@ -39,51 +38,15 @@ export function PhotoSourceButtons({ limit, onPicked, onCamera }: SourceProps) {
   );
 }
 
-interface PhotoDropBoxProps extends SourceProps {
-  title: string;
-  help: string;
-  icon?: IconName;
-  /** Reddens the edge. The `Field` around it words the fault. */
-  faulty?: boolean;
-}
-
-/** The dashed box that stands where photos will be. */
-export function PhotoDropBox({
-  title,
-  help,
-  icon = 'camera',
-  faulty,
-  ...sources
-}: PhotoDropBoxProps) {
-  const styles = useStyles();
+export function PhotoDropBox({ limit, onPicked, onCamera, ...box }: DropBoxProps & SourceProps) {
   return (
-    <View role="group" aria-label={title} style={[styles.box, faulty && styles.faulty]}>
-      <IconCircle name={icon} size={56} />
-      <Text variant="row" align="center" style={styles.title}>
-        {title}
-      </Text>
-      <Text variant="small" colour="secondary" align="center" style={styles.help}>
-        {help}
-      </Text>
-      <PhotoSourceButtons {...sources} />
-    </View>
+    <DropBox {...box}>
+      <PhotoSourceButtons {...{ limit, onPicked, onCamera }} />
+    </DropBox>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  box: {
-    alignItems: 'center',
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: 20,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colours.border,
-    borderRadius: RADIUS.feature,
-    backgroundColor: colours.card,
-  },
-  faulty: { borderColor: colours.danger },
-  title: { marginTop: SPACE.small },
-  help: { marginTop: 2, marginBottom: SPACE.gutter },
-  sources: { width: '100%', maxWidth: 340 },
-  source: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  sources: { width: '100%', maxWidth: 340, rowGap: SPACE.small },
+  source: { flexGrow: 1 },
+});

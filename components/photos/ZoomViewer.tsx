@@ -66,7 +66,7 @@ function OpenViewer({ fileUrls, index, label, onClose }: ZoomViewerProps & { ind
               onPress={() => turn(-1)}
             />
             <Text variant="label" colour="onFill" aria-live="polite">
-              {t('stone.zoom.position', { position: shown + 1, total })}
+              {t('stone.position', { position: shown + 1, total })}
             </Text>
             <Control icon="chevron-forward" label={t('stone.zoom.next')} onPress={() => turn(1)} />
           </Row>

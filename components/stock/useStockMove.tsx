@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMoveStockMutation } from '@/api/endpoints/listings';
@@ -18,16 +18,19 @@ export function useStockMove() {
   const [partial, setPartial] = useState<MoveOutcome & { to: MoveTarget }>();
 
   /** Resolves to null if the call failed. Sending the same move again is harmless. */
-  async function move(to: MoveTarget, ids: string[]): Promise<MoveOutcome | null> {
-    if (ids.length > MOVES_PER_CALL) setProgress({ done: 0, total: ids.length });
-    const onProgress = (done: number) => setProgress((shown) => shown && { ...shown, done });
-    const { data, error } = await moveStock({ to, ids, onProgress });
-    setProgress(undefined);
-    if (!data) toast(asFailure(error).message, 'error');
-    else if (data.unmoved.length > 0) setPartial({ ...data, to });
-    else toast(t(`stock.moved.${to}`, { count: ids.length }));
-    return data ?? null;
-  }
+  const move = useCallback(
+    async (to: MoveTarget, ids: string[]): Promise<MoveOutcome | null> => {
+      if (ids.length > MOVES_PER_CALL) setProgress({ done: 0, total: ids.length });
+      const onProgress = (done: number) => setProgress((shown) => shown && { ...shown, done });
+      const { data, error } = await moveStock({ to, ids, onProgress });
+      setProgress(undefined);
+      if (!data) toast(asFailure(error).message, 'error');
+      else if (data.unmoved.length > 0) setPartial({ ...data, to });
+      else toast(t(`stock.moved.${to}`, { count: ids.length }));
+      return data ?? null;
+    },
+    [moveStock, t],
+  );
 
   return {
     move,

@@ -8,13 +8,21 @@ import { dotted, useStoneText, type Stone } from '@/hooks/useStoneText';
 
 import { StonePhoto } from './StonePhoto';
 
+interface StoneRowProps {
+  stone: Stone;
+  photoSize?: number;
+  /** More lines under the price. */
+  children?: ReactNode;
+  trailing?: ReactNode;
+}
+
 /** A stone on one line of a list. Put it in a `Card` to make it pressable. */
-export function StoneRow({ stone, trailing }: { stone: Stone; trailing?: ReactNode }) {
+export function StoneRow({ stone, photoSize = 64, children, trailing }: StoneRowProps) {
   const { t } = useTranslation();
   const text = useStoneText();
   return (
     <Row gap={SPACE.between}>
-      <StonePhoto fileUrl={stone.photos[0]} size={64} />
+      <StonePhoto fileUrl={stone.photos[0]} size={photoSize} />
       <View style={styles.words}>
         <Row wrap>
           <Text variant="label">{text.title(stone)}</Text>
@@ -31,6 +39,7 @@ export function StoneRow({ stone, trailing }: { stone: Stone; trailing?: ReactNo
             {text.perCarat(stone)}
           </Text>
         </Row>
+        {children}
       </View>
       {trailing}
     </Row>

@@ -1,3 +1,4 @@
+export * from './comparison';
 export * from './lifecycle';
 export * from './reportCheck';
 export * from './schema';

@@ -4,6 +4,7 @@ import {
   amount,
   array,
   boolean,
+  check,
   country,
   currency,
   decimal,
@@ -13,6 +14,7 @@ import {
   optionalText,
   problem,
   text,
+  type Schema,
 } from '../validation';
 import {
   CLARITIES,
@@ -57,6 +59,14 @@ export const BLANK_LISTING: ListingFields = {
   stockNumber: null,
   photos: [],
 };
+
+export const LISTING_FIELDS = Object.keys(BLANK_LISTING) as (keyof ListingFields)[];
+
+/** What the seller said about a stone, without the record around it. */
+export function fieldsOf(listing: ListingFields): ListingFields {
+  const entries = LISTING_FIELDS.map((name) => [name, listing[name]]);
+  return { ...BLANK_LISTING, ...Object.fromEntries(entries) };
+}
 
 const CARAT_RANGE = problem('problems.caratRange', { min: MIN_CARAT, max: MAX_CARAT });
 const millimetres = decimal(2).positive().max(999.99).nullable().defined();
@@ -123,3 +133,9 @@ export const publishSchema = object({
     (price, { parent }) => parent.priceOnRequest === true || (price ?? 0) > 0,
   ),
 });
+
+/** The fields that keep a listing from being stored as a draft, or from being published. */
+export function faultyFields(schema: Schema, listing: ListingFields): (keyof ListingFields)[] {
+  const checked = check(schema, listing);
+  return checked.ok ? [] : (Object.keys(checked.problems) as (keyof ListingFields)[]);
+}

@@ -3,14 +3,13 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Language } from '@/domain/language';
-import { publishSchema, type MoveOutcome, type MoveTarget } from '@/domain/listing';
+import { fieldsOf, publishSchema, type MoveOutcome, type MoveTarget } from '@/domain/listing';
 import { check } from '@/domain/validation';
 import type { Context } from '@/server/platform/context';
 import { transaction } from '@/server/platform/database';
 import { invalid, notFound, type Refusal } from '@/server/platform/refusal';
 
 import { columnsAfterMove, refusalOfMove } from './lifecycle';
-import { fieldsOf } from './reading';
 import { listings, type ListingRow } from './tables';
 import { listingsOffered } from './writing';
 

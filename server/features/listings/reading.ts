@@ -1,6 +1,6 @@
 import { and, eq, inArray, lte, notInArray, sql, type SQL } from 'drizzle-orm';
 
-import { BLANK_LISTING, type Listing, type ListingFields } from '@/domain/listing';
+import { fieldsOf, type Listing } from '@/domain/listing';
 import type { Company } from '@/domain/member';
 import { pricePerCarat } from '@/domain/money';
 import { companyColumns } from '@/server/features/members/present';
@@ -8,12 +8,6 @@ import { profiles, subscriptions } from '@/server/features/members/tables';
 import type { Context } from '@/server/platform/context';
 
 import { listings, type ListingRow } from './tables';
-
-const FIELD_NAMES = Object.keys(BLANK_LISTING) as (keyof ListingFields)[];
-
-export function fieldsOf(row: ListingFields): ListingFields {
-  return { ...BLANK_LISTING, ...Object.fromEntries(FIELD_NAMES.map((name) => [name, row[name]])) };
-}
 
 /** Sellers whose plan ran out so lately that the job has not paused their stock. Usually none. */
 export function justLapsedSellers(ctx: Context) {

@@ -1,6 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 
-import { BLANK_LISTING, draftSchema, LISTING_STATUSES, publishSchema } from '@/domain/listing';
+import {
+  BLANK_LISTING,
+  draftSchema,
+  fieldsOf,
+  LISTING_STATUSES,
+  publishSchema,
+} from '@/domain/listing';
 import { keyOf, object, problem } from '@/domain/validation';
 import type { Context } from '@/server/platform/context';
 import { brokenConstraint, transaction } from '@/server/platform/database';
@@ -9,7 +15,6 @@ import { found, invalid, parse, Refusal } from '@/server/platform/refusal';
 
 import { updateAttachments } from './attachments';
 import { columnsAfterMove, refusalOfMove } from './lifecycle';
-import { fieldsOf } from './reading';
 import { listings, type ListingRow } from './tables';
 
 /** Listings that were published, restored, or edited while on sale. Matching works this queue. */
