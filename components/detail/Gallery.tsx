@@ -1,0 +1,150 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
+
+import { StonePhoto } from '@/components/stone/StonePhoto';
+import { Icon, IconButton, RemoteImage, Touchable } from '@/components/ui';
+import { RADIUS, SPACE } from '@/constants/theme';
+import type { Listing } from '@/domain/listing';
+import { themedStyles } from '@/hooks/useTheme';
+
+const THUMBNAIL = 52;
+const DRAG_SLOP = 10;
+
+/** The photos, then the certificate. */
+export const picturesOf = ({ photos, certImageUrl }: Listing) =>
+  certImageUrl ? [...photos, certImageUrl] : photos;
+
+// An upward drag on the picture belongs to the page.
+function onlySideways(pan: CarouselPanGesture) {
+  pan.activeOffsetX([-DRAG_SLOP, DRAG_SLOP]);
+  pan.config.touchAction = 'pan-y';
+}
+
+interface GalleryProps {
+  stone: Listing;
+  width: number;
+  height: number;
+  /** With rounded corners inside the page's gutter, rather than from edge to edge. */
+  inset?: boolean;
+  onZoom(index: number): void;
+}
+
+export function Gallery({ stone, width, height, inset, onZoom }: GalleryProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const carousel = useRef<CarouselRef>(null);
+  const [shown, setShown] = useState(0);
+  const pictures = picturesOf(stone);
+  const frame = [{ width, height }, styles.frame, inset && styles.rounded];
+  const tap = Gesture.Tap()
+    .maxDistance(DRAG_SLOP)
+    .runOnJS(true)
+    .onStart(() => onZoom(shown));
+
+  function show(index: number) {
+    setShown(index);
+    carousel.current?.scrollTo({ index });
+  }
+
+  if (pictures.length === 0) return <StonePhoto fileUrl={null} style={frame} />;
+  return (
+    <View>
+      <View style={frame}>
+        <GestureDetector gesture={tap} touchAction="pan-y">
+          <View collapsable={false}>
+            <Carousel
+              ref={carousel}
+              data={pictures}
+              loop={false}
+              snapMode="nearest"
+              renderWindowSize={3}
+              scrollEnabled={pictures.length > 1}
+              onConfigurePanGesture={onlySideways}
+              onSnapToItem={setShown}
+              style={{ width, height }}
+              renderItem={({ item }) =>
+                item === stone.certImageUrl ? (
+                  <RemoteImage fileUrl={item} contentFit="contain" style={styles.slide} />
+                ) : (
+                  <>
+                    {/* The card's copy is already on the device, and shows while the large one loads. */}
+                    <RemoteImage fileUrl={item} size="card" style={styles.slide} />
+                    <RemoteImage fileUrl={item} style={styles.slide} />
+                  </>
+                )
+              }
+            />
+          </View>
+        </GestureDetector>
+        <IconButton
+          raised
+          icon="expand-outline"
+          size={20}
+          colour="brand"
+          label={t('stone.detail.enlarge')}
+          onPress={() => onZoom(shown)}
+          style={styles.enlarge}
+        />
+      </View>
+      {pictures.length > 1 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={[styles.thumbnails, !inset && styles.gutter]}
+        >
+          {pictures.map((fileUrl, index) => {
+            const isCertificate = fileUrl === stone.certImageUrl;
+            return (
+              <Touchable
+                key={index}
+                role="radio"
+                aria-checked={index === shown}
+                aria-label={
+                  isCertificate
+                    ? t('stone.certificate.title')
+                    : t('stone.detail.photo', { position: index + 1 })
+                }
+                onPress={() => show(index)}
+                style={[styles.thumbnail, index === shown && styles.chosen]}
+              >
+                {isCertificate ? (
+                  <View style={styles.document}>
+                    <Icon name="document-text-outline" size={24} colour="brand" />
+                  </View>
+                ) : (
+                  <StonePhoto fileUrl={fileUrl} size={THUMBNAIL} />
+                )}
+              </Touchable>
+            );
+          })}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  frame: { overflow: 'hidden', backgroundColor: colours.inset },
+  rounded: { borderRadius: RADIUS.feature },
+  slide: { position: 'absolute', width: '100%', height: '100%' },
+  enlarge: { position: 'absolute', right: SPACE.gutter, bottom: SPACE.between },
+  thumbnails: { gap: 6, paddingTop: 10 },
+  gutter: { paddingHorizontal: SPACE.gutter - 2 },
+  thumbnail: { borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.input + 2 },
+  chosen: { borderColor: colours.brand },
+  document: {
+    width: THUMBNAIL,
+    height: THUMBNAIL,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.input,
+    backgroundColor: colours.brandTint,
+  },
+}));
