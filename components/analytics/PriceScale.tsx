@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -8,11 +8,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 
 const MARKER = 18;
-const MARKS = [
-  ['lowest', 'left'],
-  ['median', 'center'],
-  ['highest', 'right'],
-] as const;
 
 const percent = (fraction: number) => `${100 * fraction}%` as const;
 
@@ -35,6 +30,24 @@ export function PriceScale({ spread, own, currency }: PriceScaleProps) {
     right: percent(1 - along(to)),
   });
 
+  const keyRow = (
+    name: 'median' | 'middleHalf' | 'range',
+    look: StyleProp<ViewStyle>,
+    ...prices: number[]
+  ) => (
+    <Row wrap style={styles.keyRow}>
+      <View style={styles.key}>
+        <View style={look} />
+      </View>
+      <Text variant="small" colour="secondary" style={styles.keyName}>
+        {t(`analytics.price.${name}`)}
+      </Text>
+      <Text variant="label">
+        {prices.map((price) => format.money(price, currency)).join(' – ')}
+      </Text>
+    </Row>
+  );
+
   return (
     <View style={styles.scale}>
       {own !== null && (
@@ -53,18 +66,21 @@ export function PriceScale({ spread, own, currency }: PriceScaleProps) {
         <View style={[styles.median, { left: percent(along(spread.median)) }]} />
         {own !== null && <View style={[styles.marker, { left: percent(along(own)) }]} />}
       </View>
-      <Row spread align="flex-start">
-        {MARKS.map(([mark, align]) => (
-          <View key={mark} style={styles.mark}>
-            <Text variant="caption" colour="secondary" align={align}>
-              {t(`analytics.price.${mark}`)}
-            </Text>
-            <Text variant="label" align={align}>
-              {format.money(spread[mark], currency)}
-            </Text>
-          </View>
-        ))}
-      </Row>
+      <View>
+        {keyRow('median', styles.median, spread.median)}
+        {keyRow(
+          'middleHalf',
+          [styles.band, styles.swatch],
+          spread.lowerQuartile,
+          spread.upperQuartile,
+        )}
+        {keyRow(
+          'range',
+          [styles.band, styles.everyPrice, styles.swatch],
+          spread.lowest,
+          spread.highest,
+        )}
+      </View>
     </View>
   );
 }
@@ -110,5 +126,8 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.card,
     backgroundColor: colours.brand,
   },
-  mark: { flexShrink: 1 },
+  keyRow: { paddingVertical: 3 },
+  key: { width: MARKER, height: 10, alignItems: 'center', justifyContent: 'center' },
+  swatch: { width: '100%' },
+  keyName: { flexGrow: 1 },
 }));

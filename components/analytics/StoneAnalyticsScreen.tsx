@@ -17,8 +17,6 @@ import {
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { StoneReport } from '@/domain/analytics';
-import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/hooks/useStoneText';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { ExportButton } from './ExportButton';
@@ -83,12 +81,7 @@ export function StoneAnalyticsScreen() {
 
 function StoneSummary({ listing, daysListed }: StoneReport) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { term } = useVocabulary();
-  const age =
-    daysListed !== null && listing.publishedAt
-      ? t('analytics.stone.listed', { count: daysListed, date: format.date(listing.publishedAt) })
-      : t('analytics.stone.unpublished');
   return (
     <Card onPress={() => router.push(`/stone/${listing.id}`)} style={styles.summary}>
       <StoneRow
@@ -102,7 +95,12 @@ function StoneSummary({ listing, daysListed }: StoneReport) {
           label={term('listingStatus', listing.status)}
         />
         <Text variant="caption" colour="secondary" style={styles.age}>
-          {dotted(age, listing.stockNumber)}
+          {daysListed === null
+            ? t('analytics.stone.unpublished')
+            : t('analytics.stone.listed', { count: daysListed })}
+        </Text>
+        <Text variant="caption" colour="secondary" numberOfLines={1} style={styles.stockNumber}>
+          {listing.stockNumber}
         </Text>
       </Row>
     </Card>
@@ -112,4 +110,5 @@ function StoneSummary({ listing, daysListed }: StoneReport) {
 const styles = StyleSheet.create({
   summary: { gap: 10, padding: SPACE.between },
   age: { flex: 1 },
+  stockNumber: { maxWidth: '35%' },
 });

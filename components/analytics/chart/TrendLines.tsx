@@ -15,7 +15,7 @@ export interface Plot {
   sections: number;
 }
 
-/** The room that gifted-charts always leaves above its top rule. */
+/** Above the top rule, for its label and for a line that touches it. */
 export const HEADROOM = 10;
 export const EARLIER_DASHES = [4, 4];
 
@@ -67,10 +67,10 @@ export const TrendLines = memo(function TrendLines({
         format.number((step * top) / sections),
       )}
       yAxisLabelWidth={left}
-      yAxisLabelContainerStyle={{ alignItems: 'flex-end', paddingRight: SPACE.small }}
+      yAxisLabelContainerStyle={{ justifyContent: 'flex-end', paddingRight: SPACE.small }}
       yAxisTextStyle={{ ...TYPE.caption, color: colours.secondary }}
       yAxisThickness={0}
-      yAxisExtraHeight={0}
+      yAxisExtraHeight={HEADROOM}
       xAxisColor={colours.border}
       xAxisLabelsHeight={0}
       rulesType="solid"
