@@ -41,7 +41,7 @@ export type ListFilter = keyof typeof CHOICES;
 export type Choice<List extends ListFilter> = (typeof CHOICES)[List][number];
 export const LIST_FILTERS = Object.keys(CHOICES) as ListFilter[];
 
-/** The lists whose values are counted. A locality is one more origin, and is counted with them. */
+/** The lists whose values are counted. A locality is one more origin, with no count of its own. */
 export type Facet = Exclude<ListFilter, 'locality'>;
 export const FACETS = LIST_FILTERS.filter((list) => list !== 'locality');
 

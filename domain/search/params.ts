@@ -67,6 +67,9 @@ function asList(value: unknown): unknown[] {
   return [value].flat().flatMap(split);
 }
 
+/** Given twice, a number must be refused, where yup would quietly take the first. */
+const asOne = (value: unknown) => (Array.isArray(value) ? {} : value);
+
 function conflictsIn(filters: Filters): Problems {
   const problems: Problems = {};
   for (const range of RANGES) {
@@ -82,7 +85,10 @@ function conflictsIn(filters: Filters): Problems {
 export function checkFilters(params: Params): Checked<Filters> {
   // A search gives few of the forty fields, and yup takes as long over an absent one.
   const given = [...FIELDS].filter(([key]) => (params[key] ?? '') !== '');
-  const values = given.map(([key]) => [key, LISTS.has(key) ? asList(params[key]) : params[key]]);
+  const values = given.map(([key]) => [
+    key,
+    LISTS.has(key) ? asList(params[key]) : asOne(params[key]),
+  ]);
   const checked = check(object(Object.fromEntries(given)), Object.fromEntries(values));
   if (!checked.ok) return checked;
   const filters = tidyFilters(checked.value);
@@ -113,7 +119,7 @@ export function filtersToParams(filters: Filters): Record<string, string> {
 export function filtersKey(filters: Filters): string {
   const currency = hasPriceRange(filters) ? filters.currency : undefined;
   const parts = Object.entries(tidyFilters({ ...filters, currency })).map(
-    ([key, value]) => `${key}=${encodeURIComponent([value].flat().sort().join())}`,
+    ([key, value]) => `${key}=${JSON.stringify([value].flat().sort())}`,
   );
   return parts.sort().join('&');
 }

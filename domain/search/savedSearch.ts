@@ -6,4 +6,8 @@ export const SEARCH_NAME_LENGTH = 120;
 
 export const searchNameSchema = object({ name: text(SEARCH_NAME_LENGTH).required() });
 
-export const sortSchema = object({ sort: keyOf(SORTS).default('newest') });
+export const sortSchema = object({
+  sort: keyOf(SORTS)
+    .transform((sort) => sort ?? undefined)
+    .default('newest'),
+});

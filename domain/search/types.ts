@@ -23,7 +23,7 @@ export interface SearchCounts {
 
 /** Filters to drop from a search that found nothing. */
 export interface Relaxation {
-  /** One group, or two when no single one is enough. Dropping `labGrown` turns it the other way. */
+  /** One group, or the fewest that are enough. Dropping `labGrown` turns it the other way. */
   without: Group[];
   total: number;
   /** The search that finds them. */

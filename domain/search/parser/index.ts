@@ -6,6 +6,7 @@ import { RANGES, type Filters } from '../filters';
 import { meaningOf, toClauses, type Clause } from './clauses';
 import type { ParseOptions, Piece } from './reader';
 import { scan } from './scan';
+import { isNoTradeWord } from './sellerNames';
 import { gradeFilters, letterFilters, termFilters, type Setting } from './terms';
 
 /** The species that the text names, outright or by a variety such as tsavorite. */
@@ -70,4 +71,9 @@ export function parseSearch(typed: string, options: ParseOptions = {}): Filters 
   const words = clauses.length > 0 ? wordsOf(leftOver, typed) : typed;
   const text = words.replace(/[\s\0"“”«»]+/g, ' ').trim();
   return text ? { ...filters, text } : filters;
+}
+
+/** False when every word is a trade word, so that no seller's name could change the reading. */
+export function mayNameSeller(typed: string): boolean {
+  return scan(typed, {}).some((piece) => isNoTradeWord(piece) || piece.kind === 'filler');
 }

@@ -2,6 +2,9 @@ import { foldPhrase, tokensOf } from '@/domain/vocabulary/phrases';
 
 import type { Piece } from './reader';
 
+export const isNoTradeWord = (piece: Piece) =>
+  piece.kind === 'text' || (piece.kind === 'term' && piece.corrected);
+
 /** Each stretch of folded text that is some words of this name, in their order. */
 function mentionsOf(name: string, folded: string) {
   const typed = tokensOf(folded).filter(([word]) => word !== 'and');
@@ -26,10 +29,7 @@ export function keepSellerNames(pieces: Piece[], folded: string, names: string[]
   for (const { start, end, isWhole } of names.flatMap((name) => mentionsOf(name, folded))) {
     const inside = kept.filter((piece) => piece.start >= start && piece.end <= end);
     const isName = inside.some(
-      (piece) =>
-        piece.kind === 'text' ||
-        (piece.kind === 'term' && piece.corrected) ||
-        (piece.kind === 'filler' && isWhole),
+      (piece) => isNoTradeWord(piece) || (piece.kind === 'filler' && isWhole),
     );
     const [first, last] = [inside[0], inside.at(-1)];
     if (!isName || !first || !last) continue;

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  customType,
   index,
   integer,
   numeric,
@@ -9,6 +10,7 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 
 import { LIMITS } from '@/domain/limits';
@@ -19,6 +21,7 @@ import {
   type Clarity,
   type Colour,
   type Lab,
+  type Locality,
   type Shape,
   type Species,
   type Variety,
@@ -26,9 +29,32 @@ import {
 import { ownedBy } from '@/server/features/members/tables';
 import { among, carats, instant, keyArray, money } from '@/server/platform/columns';
 
+import { LISTING_KEYWORDS } from './keywords';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 const millimetres = () => numeric({ precision: 5, scale: 2, mode: 'number' });
 
 const currencyDecimals = sql`case when ${among(sql`currency`, WHOLE_UNIT_CURRENCIES)} then 0 when ${among(sql`currency`, THREE_DECIMAL_CURRENCIES)} then 3 else 2 end`;
+
+// prettier-ignore
+const SEARCHED = [
+  'species', 'carat', 'shape', 'treatment', 'colour', 'clarity', 'origin', 'variety', 'certLab',
+  'market', 'currency', 'askingPrice', 'askingPerCarat', 'lengthMm', 'widthMm', 'depthMm',
+  'namedLocality', 'pieces', 'publishedAt', 'sellerId', 'id',
+] as const;
+type Searched = (typeof SEARCHED)[number];
+
+/** Active listings in one order, with all that a search asks of them, so it never reads the table. */
+function coveringIndex(
+  name: string,
+  table: Record<Searched | 'labGrown', ExtraConfigColumn>,
+  order: Searched[],
+) {
+  const columns = [...new Set([...order, ...SEARCHED])].map((column) => table[column]);
+  return index(name)
+    .on(table.labGrown, ...columns)
+    .where(sql`status = 'active'`);
+}
 
 export const listings = pgTable(
   'listings',
@@ -51,6 +77,11 @@ export const listings = pgTable(
     treatmentNote: text(),
     origin: text(),
     locality: text(),
+    namedLocality: text()
+      .$type<Locality>()
+      .generatedAlwaysAs(
+        sql`case when locality ~* 'kashmir|cachemire|克什米尔|แคชเมียร์' then 'kashmir' when locality ~* 'africa|afrique|非洲|แอฟริกา' then 'africa' end`,
+      ),
     labGrown: boolean().notNull().default(false),
     certLab: text().$type<Lab>(),
     certNumber: text(),
@@ -65,6 +96,7 @@ export const listings = pgTable(
     ),
     market: text(),
     stockNumber: text(),
+    keywords: tsvector().generatedAlwaysAs(LISTING_KEYWORDS),
     photos: keyArray(),
     publishedAt: instant(),
     createdAt: instant().notNull(),
@@ -85,7 +117,18 @@ export const listings = pgTable(
       sql`status = 'draft' or (num_nulls(species, shape, carat, colour, clarity, market, published_at) = 0 and carat > 0 and pieces >= 1 and cardinality(photos) >= 1 and (price_on_request or coalesce(price, 0) > 0) and (cert_number is null or cert_lab is not null))`,
     ),
     uniqueIndex('listings_stock_number').on(table.sellerId, sql`lower(${table.stockNumber})`),
-    index('listings_seller').on(table.sellerId, table.status, table.createdAt, table.id),
+    index('listings_seller').on(table.sellerId, table.status, table.updatedAt, table.id),
+    index('listings_seller_species')
+      .on(table.sellerId, table.species, table.carat)
+      .where(sql`status = 'active'`),
+    index('listings_keywords')
+      .using('gin', table.keywords)
+      .where(sql`status = 'active'`),
+    coveringIndex('listings_by_species', table, ['species', 'carat', 'id']),
+    coveringIndex('listings_by_date', table, ['publishedAt', 'id']),
+    coveringIndex('listings_by_carat', table, ['carat', 'id']),
+    coveringIndex('listings_by_price', table, ['currency', 'askingPrice', 'id']),
+    coveringIndex('listings_by_price_per_carat', table, ['currency', 'askingPerCarat', 'id']),
   ],
 );
 

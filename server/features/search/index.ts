@@ -1,47 +1,59 @@
-import { and, eq, gte, inArray, lte } from 'drizzle-orm';
-
-import type { SearchPage } from '@/domain/search/types';
-import { decimal, keyList, object } from '@/domain/validation';
-import { MAX_CARAT, SPECIES } from '@/domain/vocabulary';
-import { onSale, presentListing, selectListings } from '@/server/features/listings/reading';
-import { listings } from '@/server/features/listings/tables';
+import { searchNameSchema, sortSchema } from '@/domain/search/savedSearch';
+import { mixed, object } from '@/domain/validation';
+import type { Page } from '@/domain/wire';
 import type { Feature } from '@/server/platform/feature';
-import { newestFirst } from '@/server/platform/paging';
 import { parse } from '@/server/platform/refusal';
 import { route } from '@/server/platform/route';
 
-const carat = decimal(2).min(0).max(MAX_CARAT);
-const filtersSchema = object({ species: keyList(SPECIES), caratMin: carat, caratMax: carat });
+import { searchCounts } from './counts';
+import { searchPage } from './page';
+import { relaxationsOf } from './relaxations';
+import { qSchema, readFilters } from './request';
+import { changeSearch, deleteSearch, savedSearchesOf, saveSearch } from './savedSearches';
+import { sellersNamedIn } from './sellers';
+
+const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && !Array.isArray(value);
+
+const newSearchSchema = object({ filters: mixed(isRecord).required() })
+  .concat(searchNameSchema)
+  .concat(sortSchema);
+
+const onePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
 export const search: Feature = {
   routes: [
-    route('GET', '/listings', 'member', async ({ ctx, caller, query }): Promise<SearchPage> => {
-      const filters = parse(filtersSchema, {
-        ...query,
-        species: query.species?.toString().split(','),
+    route('GET', '/listings', 'member', async ({ ctx, caller, query, language }) =>
+      searchPage(ctx, caller.id, await readFilters(ctx, query, language), query),
+    ),
+    route('GET', '/listings/facets', 'member', async ({ ctx, query, language }) =>
+      searchCounts(ctx, await readFilters(ctx, query, language)),
+    ),
+    route('GET', '/listings/relaxations', 'member', async ({ ctx, query, language }) =>
+      onePage(await relaxationsOf(ctx, await readFilters(ctx, query, language))),
+    ),
+    route('GET', '/listings/sellers', 'member', async ({ ctx, query }) =>
+      onePage(await sellersNamedIn(ctx, parse(qSchema, query).q)),
+    ),
+    route('GET', '/searches', 'member', async ({ ctx, caller }) =>
+      onePage(await savedSearchesOf(ctx, caller.id)),
+    ),
+    route('POST', '/searches', 'member', async ({ ctx, caller, body, language }) => {
+      const { name, sort, filters } = parse(newSearchSchema, body);
+      return saveSearch(ctx, caller.id, {
+        name,
+        sort,
+        filters: await readFilters(ctx, filters, language),
       });
-      const page = newestFirst(query, listings.publishedAt, listings.id);
-      const rows = await selectListings(ctx)
-        .where(
-          and(
-            onSale(ctx),
-            eq(listings.labGrown, false),
-            filters.species && inArray(listings.species, filters.species),
-            gte(listings.carat, filters.caratMin ?? 0),
-            lte(listings.carat, filters.caratMax ?? MAX_CARAT),
-            page.where,
-          ),
-        )
-        .orderBy(...page.orderBy)
-        .limit(page.fetch);
-      return {
-        ...page.toPage(
-          rows,
-          ({ row }) => [row.publishedAt ?? row.createdAt, row.id],
-          (found) => presentListing(found, caller.id),
-        ),
-        filters,
-      };
     }),
+    route('PATCH', '/searches/:id', 'member', ({ ctx, caller, params, body }) =>
+      changeSearch(ctx, caller.id, params.id, parse(searchNameSchema, body)),
+    ),
+    route('POST', '/searches/:id/opened', 'member', ({ ctx, caller, params }) =>
+      changeSearch(ctx, caller.id, params.id, { openedAt: ctx.now() }),
+    ),
+    route('DELETE', '/searches/:id', 'member', ({ ctx, caller, params }) =>
+      deleteSearch(ctx, caller.id, params.id),
+    ),
   ],
 };

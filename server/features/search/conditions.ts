@@ -1,0 +1,150 @@
+import {
+  and,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  lte,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+
+import { GROUPS, valuesOf, type Group } from '@/domain/search/criteria';
+import {
+  DEFAULT_CURRENCY,
+  DEFAULT_TOLERANCE_MM,
+  FACETS,
+  type Facet,
+  type Filters,
+} from '@/domain/search/filters';
+import { COUNTRIES_WITHIN } from '@/domain/vocabulary';
+import { startsAKeyword } from '@/server/features/listings/keywords';
+import { justLapsedSellers } from '@/server/features/listings/reading';
+import { listings } from '@/server/features/listings/tables';
+import type { Context } from '@/server/platform/context';
+
+import { sellersByWord, wordsToFind } from './sellers';
+
+type Conditions = Partial<Record<Group, SQL>>;
+
+const LOT_CONDITIONS = {
+  single: sql`${listings.pieces} = 1`,
+  pair: sql`${listings.pieces} = 2`,
+  parcel: sql`${listings.pieces} > 2`,
+};
+
+function anyChosen(filters: Filters, facet: Facet, side: '' | 'Not'): SQL | undefined {
+  if (facet === 'lot')
+    return or(...(filters[`lot${side}`] ?? []).map((lot) => LOT_CONDITIONS[lot]));
+  const localities = (facet === 'origin' && filters[`locality${side}`]) || [];
+  const values = [
+    ...valuesOf(filters, `${facet}${side}`),
+    ...localities.flatMap((locality) => COUNTRIES_WITHIN[locality]),
+  ];
+  return or(
+    values.length > 0 ? inArray(listings[facet], values) : undefined,
+    localities.length > 0 ? inArray(listings.namedLocality, localities) : undefined,
+  );
+}
+
+function facetCondition(filters: Filters, facet: Facet): SQL | undefined {
+  const excluded = anyChosen(filters, facet, 'Not');
+  return and(anyChosen(filters, facet, ''), excluded && sql`(${excluded}) is not true`);
+}
+
+const within = (value: SQLWrapper, min?: number, max?: number) =>
+  and(
+    min === undefined ? undefined : gte(value, min),
+    max === undefined ? undefined : lte(value, max),
+  );
+
+function sizeCondition(filters: Filters): SQL | undefined {
+  const { lengthMm, widthMm, depthMm, toleranceMm = DEFAULT_TOLERANCE_MM } = filters;
+  const near = (side: SQLWrapper, mm?: number) =>
+    mm
+      ? sql`${side} between ${mm}::numeric - ${toleranceMm} and ${mm}::numeric + ${toleranceMm}`
+      : undefined;
+  return and(
+    // Sellers give the two sides in either order.
+    or(
+      and(near(listings.lengthMm, lengthMm), near(listings.widthMm, widthMm)),
+      lengthMm && widthMm
+        ? and(near(listings.lengthMm, widthMm), near(listings.widthMm, lengthMm))
+        : undefined,
+    ),
+    near(listings.depthMm, depthMm),
+  );
+}
+
+function presence(column: SQLWrapper, wanted: boolean | undefined): SQL | undefined {
+  if (wanted === undefined) return undefined;
+  return wanted ? isNotNull(column) : isNull(column);
+}
+
+async function textCondition(ctx: Context, text: string): Promise<SQL> {
+  const words = wordsToFind(text);
+  const sellers = await sellersByWord(ctx, words);
+  const eachWord = words.map((word, index) => {
+    const ids = sellers[index]?.map(({ id }) => id) ?? [];
+    return or(
+      startsAKeyword(listings.keywords, word),
+      ids.length > 0 ? sql`${listings.sellerId} = any(${sql.param(ids)})` : undefined,
+    );
+  });
+  return and(...eachWord) ?? sql`false`;
+}
+
+async function conditionsOf(ctx: Context, filters: Filters): Promise<Conditions> {
+  const { currency = DEFAULT_CURRENCY, labGrown, priceOnRequest, sellerId, text } = filters;
+  const inCurrency = (range?: SQL) => range && and(eq(listings.currency, currency), range);
+  return {
+    ...Object.fromEntries(FACETS.map((facet) => [facet, facetCondition(filters, facet)])),
+    carat: within(listings.carat, filters.caratMin, filters.caratMax),
+    price: inCurrency(within(listings.askingPrice, filters.priceMin, filters.priceMax)),
+    pricePerCarat: inCurrency(
+      within(listings.askingPerCarat, filters.pricePerCaratMin, filters.pricePerCaratMax),
+    ),
+    size: sizeCondition(filters),
+    labGrown: labGrown === undefined ? undefined : eq(listings.labGrown, labGrown),
+    certified: presence(listings.certLab, filters.certified),
+    priceOnRequest: presence(
+      listings.askingPrice,
+      priceOnRequest === undefined ? undefined : !priceOnRequest,
+    ),
+    sellerId: sellerId ? eq(listings.sellerId, sellerId) : undefined,
+    text: text ? await textCondition(ctx, text) : undefined,
+  };
+}
+
+/** Exactly what `filters` ask, of listings in any status, natural or not. */
+export async function matchingFilters(ctx: Context, filters: Filters): Promise<SQL | undefined> {
+  return and(...Object.values(await conditionsOf(ctx, filters)));
+}
+
+/** A buyer's search among the stones on sale. */
+export interface Scope {
+  conditions: Conditions;
+  /** The groups that narrow it, which always include `labGrown`. */
+  groups: Group[];
+  where(options?: { without: readonly Group[] }): SQL;
+  /** The same search among lab-grown stones, or among natural ones if it asked for lab-grown. */
+  whereGrownOtherwise: SQL;
+}
+
+export async function scopeOf(ctx: Context, filters: Filters): Promise<Scope> {
+  // Read first and not as a subquery, which would cost every row a look-up in an empty list.
+  const lapsed = (await justLapsedSellers(ctx)).map(({ id }) => id);
+  const conditions = await conditionsOf(ctx, { ...filters, labGrown: filters.labGrown ?? false });
+  const groups = GROUPS.filter((group) => conditions[group]);
+  const where: Scope['where'] = ({ without } = { without: [] }) =>
+    sql`${listings.status} = 'active' and ${and(
+      notInArray(listings.sellerId, lapsed),
+      ...groups.filter((group) => !without.includes(group)).map((group) => conditions[group]),
+    )}`;
+  const whereGrownOtherwise = sql`${where({ without: ['labGrown'] })} and not ${conditions.labGrown}`;
+  return { conditions, groups, where, whereGrownOtherwise };
+}
