@@ -104,6 +104,7 @@ CREATE TABLE "listings" (
 	"treatment_note" text,
 	"origin" text,
 	"locality" text,
+	"named_locality" text GENERATED ALWAYS AS (case when locality ~* 'kashmir|cachemire|克什米尔|แคชเมียร์' then 'kashmir' when locality ~* 'africa|afrique|非洲|แอฟริกา' then 'africa' end) STORED,
 	"lab_grown" boolean DEFAULT false NOT NULL,
 	"cert_lab" text,
 	"cert_number" text,
@@ -115,6 +116,7 @@ CREATE TABLE "listings" (
 	"asking_per_carat" numeric(17, 3) GENERATED ALWAYS AS (case when not price_on_request then round(price / nullif(carat, 0), case when currency in ('BIF', 'CLP', 'DJF', 'GNF', 'ISK', 'JPY', 'KMF', 'KRW', 'PYG', 'RWF', 'UGX', 'VND', 'VUV', 'XAF', 'XOF', 'XPF') then 0 when currency in ('BHD', 'IQD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND') then 3 else 2 end) end) STORED,
 	"market" text,
 	"stock_number" text,
+	"keywords" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(array_remove(string_to_array(translate(coalesce(lower(case when octet_length(locality) = length(locality) then locality else regexp_replace(normalize(locality, nfkd), '[\u0300-\u036f]', '', 'g') end), ''), '-/_.,#()''’', '          ') || ' ' || translate(coalesce(lower(case when octet_length(locality) = length(locality) then locality else regexp_replace(normalize(locality, nfkd), '[\u0300-\u036f]', '', 'g') end), ''), '-/_.,#()''’ ', '') || ' ' || translate(coalesce(lower(case when octet_length(stock_number) = length(stock_number) then stock_number else regexp_replace(normalize(stock_number, nfkd), '[\u0300-\u036f]', '', 'g') end), ''), '-/_.,#()''’', '          ') || ' ' || translate(coalesce(lower(case when octet_length(stock_number) = length(stock_number) then stock_number else regexp_replace(normalize(stock_number, nfkd), '[\u0300-\u036f]', '', 'g') end), ''), '-/_.,#()''’ ', '') || ' ' || translate(coalesce(lower(case when octet_length(cert_number) = length(cert_number) then cert_number else regexp_replace(normalize(cert_number, nfkd), '[\u0300-\u036f]', '', 'g') end), ''), '-/_.,#()''’', '          ') || ' ' || translate(coalesce(lower(case when octet_length(cert_number) = length(cert_number) then cert_number else regexp_replace(normalize(cert_number, nfkd), '[\u0300-\u036f]', '', 'g') end), ''), '-/_.,#()''’ ', '') || ' ' || ltrim(lower(translate(coalesce(stock_number, ''), '-/_.,#()''’ ', '')), 'abcdefghijklmnopqrstuvwxyz') || ' ' || ltrim(lower(translate(coalesce(cert_number, ''), '-/_.,#()''’ ', '')), 'abcdefghijklmnopqrstuvwxyz') || ' ' || translate(coalesce(cert_lab || lower(cert_number), ''), '-/_.,#()''’ ', ''), ' '), ''))) STORED,
 	"photos" text[] DEFAULT '{}' NOT NULL,
 	"published_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -261,6 +263,16 @@ CREATE TABLE "saved_listings" (
 	CONSTRAINT "saved_listings_profile_id_listing_id_pk" PRIMARY KEY("profile_id","listing_id")
 );
 --> statement-breakpoint
+CREATE TABLE "saved_searches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"query" text NOT NULL,
+	"sort" text NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
@@ -310,6 +322,7 @@ ALTER TABLE "verification_docs" ADD CONSTRAINT "verification_docs_profile_id_pro
 ALTER TABLE "verification_docs" ADD CONSTRAINT "verification_docs_decided_by_profiles_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "events_one_view" ON "events" USING btree ("listing_id","actor_id","day") WHERE type = 'view';--> statement-breakpoint
 CREATE UNIQUE INDEX "events_one_save" ON "events" USING btree ("listing_id","actor_id") WHERE type = 'save';--> statement-breakpoint
@@ -333,7 +346,14 @@ CREATE INDEX "requirements_buyer" ON "requirements" USING btree ("buyer_id","cre
 CREATE INDEX "requirements_open" ON "requirements" USING btree ("species","carat_min","carat_max") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "requirements_open_newest" ON "requirements" USING btree ("created_at","id") WHERE status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "listings_stock_number" ON "listings" USING btree ("seller_id",lower("stock_number"));--> statement-breakpoint
-CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id","status","updated_at","id");--> statement-breakpoint
+CREATE INDEX "listings_seller_species" ON "listings" USING btree ("seller_id","species","carat") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_keywords" ON "listings" USING gin ("keywords") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_by_species" ON "listings" USING btree ("lab_grown","species","carat","id","shape","treatment","colour","clarity","origin","variety","cert_lab","market","currency","asking_price","asking_per_carat","length_mm","width_mm","depth_mm","named_locality","pieces","published_at","seller_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_by_date" ON "listings" USING btree ("lab_grown","published_at","id","species","carat","shape","treatment","colour","clarity","origin","variety","cert_lab","market","currency","asking_price","asking_per_carat","length_mm","width_mm","depth_mm","named_locality","pieces","seller_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_by_carat" ON "listings" USING btree ("lab_grown","carat","id","species","shape","treatment","colour","clarity","origin","variety","cert_lab","market","currency","asking_price","asking_per_carat","length_mm","width_mm","depth_mm","named_locality","pieces","published_at","seller_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_by_price" ON "listings" USING btree ("lab_grown","currency","asking_price","id","species","carat","shape","treatment","colour","clarity","origin","variety","cert_lab","market","asking_per_carat","length_mm","width_mm","depth_mm","named_locality","pieces","published_at","seller_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_by_price_per_carat" ON "listings" USING btree ("lab_grown","currency","asking_per_carat","id","species","carat","shape","treatment","colour","clarity","origin","variety","cert_lab","market","asking_price","length_mm","width_mm","depth_mm","named_locality","pieces","published_at","seller_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "profiles_company_name" ON "profiles" USING btree (lower("company_name"));--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_due" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."active";--> statement-breakpoint
@@ -349,5 +369,6 @@ CREATE INDEX "responses_seller" ON "responses" USING btree ("seller_id","updated
 CREATE INDEX "responses_listing" ON "responses" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "verification_docs_profile" ON "verification_docs" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "saved_listings_listing" ON "saved_listings" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "saved_searches_profile" ON "saved_searches" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "uploads_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "uploads_unattached" ON "uploads" USING btree ("unattached_since");
