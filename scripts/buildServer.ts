@@ -6,7 +6,11 @@ import { build } from 'esbuild';
 export async function buildServer(folder: string): Promise<void> {
   await rm(folder, { recursive: true, force: true });
   await build({
-    entryPoints: ['server/main.ts', 'server/admin.ts'],
+    entryPoints: {
+      main: 'server/main.ts',
+      admin: 'server/admin.ts',
+      workbookProcess: 'server/features/imports/workbookProcess.ts',
+    },
     outdir: folder,
     bundle: true,
     platform: 'node',

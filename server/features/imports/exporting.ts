@@ -3,6 +3,9 @@ import { TEXTS } from '@/locales';
 import type { ListingRow } from '@/server/features/listings/tables';
 import type { Cell } from '@/server/platform/csv';
 
+import type { Cell as FileCell } from './cells';
+import { mapInSlices } from './progress';
+
 const TERMS = TEXTS.en.vocabulary;
 
 const yesOrNo = (value: boolean) => (value ? 'Yes' : 'No');
@@ -38,11 +41,33 @@ const COLUMNS: Record<string, (stone: ListingRow) => Cell> = {
   'Brifka ID': ({ id, stockNumber }) => (stockNumber ? null : id),
 };
 
+const HEADERS = Object.keys(COLUMNS);
+const rowOf = (stone: ListingRow) => Object.values(COLUMNS).map((cell) => cell(stone));
+
 export function exportRows(stock: ListingRow[]): Cell[][] {
   const { compare } = new Intl.Collator('en', { numeric: true });
-  const cells = Object.values(COLUMNS);
   const rows = stock
     .toSorted((a, b) => compare(a.stockNumber ?? '', b.stockNumber ?? ''))
-    .map((stone) => cells.map((cell) => cell(stone)));
-  return [Object.keys(COLUMNS), ...rows];
+    .map(rowOf);
+  return [HEADERS, ...rows];
+}
+
+// Leaves out what the way through a file changes: guarding apostrophes and line ends.
+const fingerprint = (cells: FileCell[]) =>
+  cells
+    .map((cell) => String(cell ?? '').replace(/^'+/, ''))
+    .join('\t')
+    .replace(/[\r\n]+/g, ' ')
+    .trimEnd();
+
+/**
+ * Knows the rows of an export that nobody has edited. They are not read again, since a draft may
+ * hold what no file could say, such as a price of 0 or the report number "N/A".
+ */
+export async function untouchedRows(headers: string[], stock: ListingRow[]) {
+  if (fingerprint(headers) !== fingerprint(HEADERS)) return undefined;
+  const stones = new Map(
+    await mapInSlices(stock, (stone) => [fingerprint(rowOf(stone)), stone] as const),
+  );
+  return (cells: FileCell[]) => stones.get(fingerprint(cells));
 }

@@ -1,0 +1,4 @@
+export * from './answers';
+export * from './choices';
+export * from './fields';
+export * from './types';

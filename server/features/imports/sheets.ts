@@ -1,0 +1,62 @@
+import { isUtf8 } from 'node:buffer';
+
+import Papa from 'papaparse';
+
+import { Refusal } from '@/server/platform/refusal';
+
+import type { Sheet, SheetRow } from './cells';
+import { tooManyRows, unreadableWorkbook } from './refusals';
+import { HEADER_SEARCH_ROWS, headerScore, MAX_FILLED_ROWS } from './table';
+import { readWorkbook } from './workbook';
+
+const ZIP_START = '504b0304';
+// An .xls file, or any workbook with a password.
+const COMPOUND_START = 'd0cf11e0';
+const SEPARATORS = [',', ';', '\t', '|'];
+// Excel saves every row that was ever formatted, up to its last.
+const MAX_LINES = 2 ** 20 + 1;
+const OPENING_LENGTH = 64 * 1024;
+
+/**
+ * The separator under which the trade's headers appear. Papa Parse goes by how even the rows are,
+ * which title rows and decimal commas mislead, so it chooses only when no header is known.
+ */
+function separatorOf(text: string): string | undefined {
+  const scores = SEPARATORS.map((delimiter) => {
+    const opening = text.trimStart().slice(0, OPENING_LENGTH);
+    const { data } = Papa.parse<string[]>(opening, { delimiter, preview: HEADER_SEARCH_ROWS });
+    return Math.max(0, ...data.map(headerScore));
+  });
+  const best = Math.max(...scores);
+  return best > 0 ? SEPARATORS[scores.indexOf(best)] : undefined;
+}
+
+function readCsv(bytes: Buffer): Sheet {
+  if (!isUtf8(bytes)) throw new Refusal(400, 'imports.refusals.not_utf8');
+  const text = new TextDecoder().decode(bytes).replace(/\r\r?\n|\r/g, '\n');
+  const separator = separatorOf(text);
+  const rows: SheetRow[] = [];
+  let line = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: separator,
+    newline: '\n',
+    // Fast mode splits the whole text before the first step can refuse it.
+    fastMode: false,
+    step({ data: cells, errors }) {
+      line += 1;
+      const swallowsLines = errors.length > 0 && cells.some((cell) => cell.includes('\n'));
+      if (swallowsLines || errors.some(({ code }) => code === 'MissingQuotes'))
+        throw new Refusal(400, 'imports.refusals.unclosed_quote', { params: { line } });
+      if (cells.some((cell) => cell.trim())) rows.push({ line, cells });
+      if (rows.length > MAX_FILLED_ROWS || line > MAX_LINES) throw tooManyRows();
+    },
+  });
+  return { name: '', rows, paddedDigits: 0, separator };
+}
+
+/** Goes by what the file holds, since its name is often wrong. */
+export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  const start = bytes.toString('hex', 0, 4);
+  if (start === COMPOUND_START) throw unreadableWorkbook();
+  return start === ZIP_START ? readWorkbook(bytes) : [readCsv(bytes)];
+}

@@ -1,0 +1,41 @@
+// The entry of the child process that workbook.ts starts.
+import { strFromU8, unzipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/universal';
+
+import type { Cell } from './cells';
+import type { WorkbookReply, WorkbookTask } from './workbook';
+
+/** Counting the ends of filled rows takes a small part of the time that parsing them does. */
+const filledRowsIn = (part: Uint8Array) => strFromU8(part).split('</c></row>').length - 1;
+
+/** The parser gives 12 for a cell that the format "0000" shows as 0012. */
+function paddingIn(styles: Uint8Array = new Uint8Array()): number {
+  const formats = strFromU8(styles).match(/(?<=formatCode=")00+(?=")/g) ?? [];
+  return Math.max(0, ...formats.map((zeros) => zeros.length));
+}
+
+async function read({ bytes, maxBytes, maxRows }: WorkbookTask): Promise<WorkbookReply> {
+  let unpackedBytes = 0;
+  // No part is unpacked to more than the size that it declares.
+  const parts = unzipSync(bytes, {
+    filter: ({ name, size, originalSize }) =>
+      /\.(?:xml|rels)$/.test(name) && (unpackedBytes += Math.max(size, originalSize)) <= maxBytes,
+  });
+  if (unpackedBytes > maxBytes) return { refused: 'size' };
+  if (Object.values(parts).some((part) => filledRowsIn(part) > maxRows)) return { refused: 'rows' };
+
+  const paddedDigits = paddingIn(parts['xl/styles.xml']);
+  const sheets = (await readWorkbook(new Blob([bytes]))).map(({ sheet, data }) => ({
+    name: sheet,
+    paddedDigits,
+    rows: data.flatMap((cells, index) => {
+      const width = cells.findLastIndex((cell) => cell !== null) + 1;
+      return width > 0 ? [{ line: index + 1, cells: cells.slice(0, width) as Cell[] }] : [];
+    }),
+  }));
+  return { sheets };
+}
+
+process.on('message', async (task: WorkbookTask) => {
+  process.send?.(await read(task).catch((): WorkbookReply => ({ refused: 'unreadable' })));
+});
