@@ -1,0 +1,4 @@
+import { gated } from '@/components/access/gatedRoute';
+import { PhotosScreen } from '@/components/imports/PhotosScreen';
+
+export default gated('seller', 'imports.photos.title', PhotosScreen);
