@@ -1,14 +1,19 @@
 import { DEFAULT_FIELDS, type RowOutcome, type StoneField } from '@/domain/imports';
-import { BLANK_LISTING, draftSchema, publishSchema, type ListingFields } from '@/domain/listing';
+import {
+  BLANK_LISTING,
+  draftSchema,
+  fieldsOf,
+  LISTING_FIELDS,
+  publishSchema,
+  type ListingFields,
+} from '@/domain/listing';
 import { check, problem, type Problems, type Schema } from '@/domain/validation';
-import { fieldsOf } from '@/server/features/listings/reading';
 import type { ListingRow } from '@/server/features/listings/tables';
 
 import { textOf } from './cells';
 import type { RowReading } from './rowReading';
 import { withoutZeros } from './stockIndex';
 
-const FIELDS = Object.keys(BLANK_LISTING) as StoneField[];
 const SOLD = /^(?:sold(?: out)?|vendue?|已售出?|ขายแล้ว)$/i;
 
 export interface Verdict {
@@ -21,7 +26,7 @@ export interface Verdict {
 }
 
 const differences = (listing: ListingFields, stored: ListingFields) =>
-  FIELDS.filter((field) => listing[field] !== stored[field]);
+  LISTING_FIELDS.filter((field) => listing[field] !== stored[field]);
 
 /** Fills what neither the row nor the stored stone has. */
 function supplyDefaults(row: RowReading, listing: ListingFields, stored?: ListingRow): void {

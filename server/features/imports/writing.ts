@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 import type { ImportCounts } from '@/domain/imports';
-import { BLANK_LISTING } from '@/domain/listing';
+import { LISTING_FIELDS } from '@/domain/listing';
 import { listings, type ListingRow } from '@/server/features/listings/tables';
 import { listingsOffered } from '@/server/features/listings/writing';
 import type { Context } from '@/server/platform/context';
@@ -20,7 +20,7 @@ const BATCH = 500;
 
 const columnsFor = (names: string[]) =>
   names.map((name) => ({ name: name as keyof ListingRow, column: toSnakeCase(name) }));
-const UPDATED = columnsFor([...Object.keys(BLANK_LISTING), 'updatedAt']);
+const UPDATED = columnsFor([...LISTING_FIELDS, 'updatedAt']);
 const INSERTED = [...columnsFor(['id', 'sellerId', 'createdAt']), ...UPDATED];
 
 const listOf = (columns: typeof UPDATED, prefix = '') =>
