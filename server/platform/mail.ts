@@ -14,8 +14,14 @@ export interface SmsSender {
   send(message: { to: string; text: string }): Promise<void>;
 }
 
+// The library's own run to minutes, during which a silent server would hold up every other code.
+const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 };
+
 export function createSmtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport(url, { from });
+  const transport = createTransport(
+    { url, ...TIMEOUTS },
+    { from, headers: { 'Auto-Submitted': 'auto-generated' } },
+  );
   return {
     async send(mail) {
       await transport.sendMail(mail);

@@ -4,6 +4,7 @@ import { addDays } from 'date-fns';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 
 import type { Context } from '@/server/platform/context';
+import { Refusal } from '@/server/platform/refusal';
 import type { Caller } from '@/server/platform/route';
 import { defineSignal } from '@/server/platform/signals';
 
@@ -41,6 +42,11 @@ export async function endSessions(ctx: Context, userId: string, keptId?: string)
   const others = keptId ? ne(sessions.id, keptId) : undefined;
   await ctx.db.delete(sessions).where(and(eq(sessions.userId, userId), others));
   await accessChanged.send(ctx, { memberId: userId });
+}
+
+export async function requireSession(ctx: Context, sessionId: string): Promise<void> {
+  const isOpen = (await ctx.db.$count(sessions, eq(sessions.id, sessionId))) > 0;
+  if (!isOpen) throw new Refusal(401, 'refusals.sign_in_required');
 }
 
 export async function forgetExpiredSessions(ctx: Context): Promise<void> {
