@@ -8,9 +8,11 @@ interface Session {
   token: string | null;
   /** The link that a signed-out visitor opened, to show once they are in. */
   returnTo: string | null;
+  /** Carried from one sign-in screen to the next. */
+  typedEmail: string;
 }
 
-const SIGNED_OUT: Session = { token: null, returnTo: null };
+const SIGNED_OUT: Session = { token: null, returnTo: null, typedEmail: '' };
 
 const slice = createSlice({
   name: 'session',
@@ -23,11 +25,14 @@ const slice = createSlice({
     returnToChanged(state, { payload }: PayloadAction<string | null>) {
       state.returnTo = payload;
     },
+    emailTyped(state, { payload }: PayloadAction<string>) {
+      state.typedEmail = payload;
+    },
   },
   extraReducers: (builder) => builder.addCase(tokenRefused, () => SIGNED_OUT),
 });
 
-export const { signedIn, signedOut, returnToChanged } = slice.actions;
+export const { signedIn, signedOut, returnToChanged, emailTyped } = slice.actions;
 
 /** By the member's choice, or because the server no longer takes the token. */
 export const sessionEnded = isAnyOf(signedOut, tokenRefused);

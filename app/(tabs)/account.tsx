@@ -1,4 +1,1 @@
-import { gated } from '@/components/access/gatedRoute';
-import { MissingScreen } from '@/components/shell/FallbackScreens';
-
-export default gated('account', 'common.tabs.account', MissingScreen);
+export { AccountScreen as default } from '@/components/account/AccountScreen';

@@ -1,19 +1,18 @@
-import { router, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { use, type ReactNode } from 'react';
 
-import { EmptyState, QueryView, Screen } from '@/components/ui';
+import { SellerInvitation } from '@/components/joining/SellerInvitation';
+import { QueryView, Screen } from '@/components/ui';
 import { obstacleTo, type Gate, type Obstacle } from '@/domain/access';
 import { useMe } from '@/hooks/useMe';
+import { TabEdgeContext } from '@/hooks/useScreenInsets';
 
-export const WAY_PAST: Record<Obstacle, Href> = {
-  profile_required: '/onboarding',
-  verification_required: '/verification',
-  subscription_required: '/paywall',
-  seller_approval_required: '/seller',
-  pro_required: '/paywall',
-  reviewer_required: '/account',
-};
+import { Locked } from './Locked';
+
+function explain(obstacle: Obstacle, name: string) {
+  if (obstacle === 'seller_approval_required' || obstacle === 'pro_required')
+    return <SellerInvitation />;
+  return <Locked obstacle={obstacle} name={name} />;
+}
 
 /** Shows a screen to those whom the server would let in, and tells everyone else why not. */
 export function Gated({
@@ -25,27 +24,13 @@ export function Gated({
   title: string;
   children: ReactNode;
 }) {
-  const { t } = useTranslation();
   const me = useMe();
+  const hasTabs = use(TabEdgeContext) !== null;
   const obstacle = me.data && obstacleTo(gate, me.data);
   if (obstacle === null) return children;
   return (
-    <Screen title={title}>
-      <QueryView query={me}>
-        {() =>
-          obstacle && (
-            <EmptyState
-              icon="lock-closed-outline"
-              title={t('auth.locked.title', { name: title })}
-              help={t(`refusals.${obstacle}`)}
-              action={{
-                label: t('auth.locked.action'),
-                onPress: () => router.navigate(WAY_PAST[obstacle]),
-              }}
-            />
-          )
-        }
-      </QueryView>
+    <Screen title={title} back={hasTabs ? undefined : '/account'}>
+      <QueryView query={me}>{() => obstacle && explain(obstacle, title)}</QueryView>
     </Screen>
   );
 }

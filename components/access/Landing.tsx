@@ -2,30 +2,25 @@ import { Redirect } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WayOut } from '@/components/joining/WayOut';
 import { QueryView, Screen } from '@/components/ui';
-import { obstacleTo } from '@/domain/access';
-import type { Me } from '@/domain/member';
 import { useMe } from '@/hooks/useMe';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { returnToChanged } from '@/store/session';
 
-import { WAY_PAST } from './Gated';
+import { landingOf } from './landingOf';
 
-function landingOf(me: Me, returnTo: string | null) {
-  const obstacle = obstacleTo('member', me);
-  if (obstacle) return WAY_PAST[obstacle];
-  return returnTo ?? (me.profile?.activeRole === 'seller' ? '/seller' : '/discover');
-}
-
-/** Sends a signed-in member to Onboarding, Verification, the Paywall or Home. */
+/** Sends a signed-in member to where they belong. */
 export function Landing() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const me = useMe();
   const returnTo = useAppSelector((state) => state.session.returnTo);
   useEffect(() => () => void dispatch(returnToChanged(null)), [dispatch]);
   return (
     <Screen title={t('common.brand')}>
-      <QueryView query={useMe()}>{(me) => <Redirect href={landingOf(me, returnTo)} />}</QueryView>
+      <QueryView query={me}>{(data) => <Redirect href={landingOf(data, returnTo)} />}</QueryView>
+      {me.isError && <WayOut />}
     </Screen>
   );
 }

@@ -1,0 +1,4 @@
+import { gated } from '@/components/access/gatedRoute';
+import { PhoneScreen } from '@/components/account/PhoneScreen';
+
+export default gated('profile', 'account.phone.title', PhoneScreen);

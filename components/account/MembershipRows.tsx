@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { StatusBadge } from '@/components/joining/StatusBadge';
+import { RowCard, Section } from '@/components/ui';
+import type { Profile, Subscription } from '@/domain/member';
+import { formatPhone } from '@/domain/phone';
+import { useFormat } from '@/hooks/useFormat';
+import { useVocabulary } from '@/hooks/useVocabulary';
+
+export function BusinessRows({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const { term, country } = useVocabulary();
+  const specialties = profile.specialties.map((species) => term('species', species)).join(', ');
+  return (
+    <Section title={t('account.sections.business')}>
+      <RowCard
+        icon="person-outline"
+        title={t('account.profile.title')}
+        detail={`${profile.displayName} · ${formatPhone(profile.phone)}`}
+        onPress={() => router.push('/account/profile')}
+      />
+      <RowCard
+        icon="business-outline"
+        title={t('account.company.title')}
+        detail={`${term('companyType', profile.companyType)} · ${country(profile.country)}`}
+        onPress={() => router.push('/account/company')}
+      />
+      {profile.sellerStatus !== 'none' && (
+        <RowCard
+          icon="earth-outline"
+          title={t('account.trade.title')}
+          detail={specialties || t('account.trade.none')}
+          onPress={() => router.push('/account/trade')}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function MembershipRows({
+  profile: { verificationStatus, sellerStatus },
+  subscription,
+}: {
+  profile: Profile;
+  subscription: Subscription | null;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const planLine =
+    subscription &&
+    t(`account.subscription.${subscription.active ? subscription.plan : 'ended'}`, {
+      date: format.date(subscription.expiresAt),
+    });
+  return (
+    <Section title={t('account.sections.membership')}>
+      <RowCard
+        icon="shield-checkmark-outline"
+        tone="green"
+        title={t('joining.verification.title')}
+        trailing={<StatusBadge status={verificationStatus} />}
+        onPress={() => router.push('/verification')}
+      />
+      <RowCard
+        icon="storefront-outline"
+        title={t(sellerStatus === 'none' ? 'joining.seller.title' : 'account.sellerProfile')}
+        trailing={sellerStatus !== 'none' && <StatusBadge status={sellerStatus} />}
+        onPress={() => router.navigate('/seller')}
+      />
+      <RowCard
+        icon="card-outline"
+        tone="orange"
+        title={t('account.subscription.title')}
+        detail={planLine ?? t('account.subscription.none')}
+        onPress={() => router.push('/account/subscription')}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { DisplayNameField, PhoneField } from '@/components/joining/ProfileFields';
+import { Banner, Card, RowCard } from '@/components/ui';
+import { readPhone } from '@/domain/phone';
+import { useAccount, useProfile } from '@/hooks/useMe';
+
+import { ProfileEditor } from './ProfileEditor';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const { email, emailConfirmed } = useAccount();
+  const { phone, phoneConfirmed, country } = useProfile();
+  return (
+    <ProfileEditor title={t('account.profile.title')}>
+      {(form) => (
+        <>
+          <Card>
+            <DisplayNameField {...form.field('displayName')} />
+            <PhoneField country={country} {...form.field('phone')} />
+            {phoneConfirmed && readPhone(form.values.phone, country) !== phone && (
+              <Banner message={t('account.profile.confirmAgain')} />
+            )}
+          </Card>
+          <RowCard
+            icon="mail-outline"
+            title={email}
+            detail={t(emailConfirmed ? 'account.profile.email' : 'joining.email.title')}
+            onPress={emailConfirmed ? undefined : () => router.push('/verification')}
+          />
+        </>
+      )}
+    </ProfileEditor>
+  );
+}

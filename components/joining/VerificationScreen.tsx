@@ -1,0 +1,100 @@
+import { router, useNavigation } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Banner, Button, HeroScreen, RowCard } from '@/components/ui';
+import type { Submission } from '@/domain/verification';
+import { useFormat } from '@/hooks/useFormat';
+import { useAccount, useProfile } from '@/hooks/useMe';
+import { useVocabulary } from '@/hooks/useVocabulary';
+
+import { ApplicationForm } from './ApplicationForm';
+import { DocumentThumbnail } from './DocumentThumbnail';
+import { EmailStep } from './EmailStep';
+import { JoiningProgress } from './JoiningProgress';
+import { LatestSubmission } from './LatestSubmission';
+import { ReviewStep } from './ReviewStep';
+import { StatusBadge } from './StatusBadge';
+import { Step } from './Step';
+import { WayOut } from './WayOut';
+
+function DocumentStep({ latest }: { latest?: Submission }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { emailConfirmed } = useAccount();
+  const { verificationStatus, companyName } = useProfile();
+  const icon = 'document-text-outline';
+
+  if (verificationStatus === 'approved' || latest?.status === 'pending') {
+    if (!latest?.fileUrl) return null;
+    const title = t('joining.verification.sent');
+    return (
+      <Step state="done" icon={icon} title={title} detail={format.date(latest.submittedAt)}>
+        <DocumentThumbnail
+          fileUrl={latest.fileUrl}
+          companyName={companyName}
+          width="100%"
+          height={140}
+        />
+      </Step>
+    );
+  }
+
+  const isRetry = verificationStatus === 'rejected';
+  return (
+    <Step
+      state={emailConfirmed ? 'current' : 'ahead'}
+      icon={icon}
+      title={t(isRetry ? 'joining.verification.sendAgain' : 'joining.verification.send')}
+      detail={t('joining.verification.sendHelp', { companyName })}
+    >
+      {emailConfirmed && <ApplicationForm kind="business" earlier={latest} />}
+    </Step>
+  );
+}
+
+export function VerificationScreen() {
+  const { t } = useTranslation();
+  const { term, country } = useVocabulary();
+  const navigation = useNavigation();
+  const isPaid = !!useAccount().subscription?.active;
+  const profile = useProfile();
+  const { verificationStatus: status, companyName } = profile;
+
+  return (
+    <HeroScreen
+      compact
+      icon={status === 'approved' ? 'shield-checkmark' : 'shield-outline'}
+      title={t('joining.verification.title')}
+      subtitle={t(`joining.verification.subtitle.${status}`)}
+      back={isPaid || navigation.canGoBack() ? '/account' : undefined}
+      heroContent={!isPaid && <JoiningProgress step="verification" />}
+    >
+      <RowCard
+        leading={<Avatar name={companyName} />}
+        title={companyName}
+        detail={`${term('companyType', profile.companyType)} · ${country(profile.country)}`}
+        trailing={<StatusBadge status={status} />}
+        onPress={() => router.push('/account/company')}
+      />
+      {status === 'rejected' && (
+        <Banner tone="danger" title={t('joining.reviewerSaid')} message={profile.rejectionReason} />
+      )}
+      {status === 'approved' && !isPaid && (
+        <Button
+          label={t('joining.verification.toPlans')}
+          onPress={() => router.dismissTo('/paywall')}
+        />
+      )}
+      <EmailStep />
+      <LatestSubmission kind="business">
+        {(latest) => (
+          <>
+            <DocumentStep latest={latest} />
+            <ReviewStep approved={status === 'approved'} latest={latest} />
+          </>
+        )}
+      </LatestSubmission>
+      {!isPaid && <WayOut />}
+    </HeroScreen>
+  );
+}
