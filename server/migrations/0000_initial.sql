@@ -13,6 +13,19 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_type" CHECK ("events"."type" in ('view', 'save', 'message', 'match'))
 );
 --> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"purpose" text NOT NULL,
+	"channel" text NOT NULL,
+	"recipient" text,
+	"code_hash" text,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_time_codes_purpose" CHECK ("one_time_codes"."purpose" in ('sign_in', 'reset', 'confirm_email', 'confirm_phone')),
+	CONSTRAINT "one_time_codes_channel" CHECK ("one_time_codes"."channel" in ('email', 'sms'))
+);
+--> statement-breakpoint
 CREATE TABLE "purchases" (
 	"id" text PRIMARY KEY NOT NULL,
 	"profile_id" uuid NOT NULL,
@@ -251,15 +264,22 @@ CREATE TABLE "verification_docs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"profile_id" uuid NOT NULL,
 	"kind" text NOT NULL,
-	"file_url" text NOT NULL,
+	"company_name" text NOT NULL,
+	"country" text NOT NULL,
+	"file_url" text,
 	"reference" text,
+	"earlier_reason" text,
+	"language" text NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"reason" text,
 	"submitted_at" timestamp (3) with time zone NOT NULL,
 	"decided_by" uuid,
 	"decided_at" timestamp (3) with time zone,
-	CONSTRAINT "verification_docs_kind" CHECK ("verification_docs"."kind" in ('business', 'seller')),
-	CONSTRAINT "verification_docs_status" CHECK ("verification_docs"."status" in ('pending', 'approved', 'rejected'))
+	CONSTRAINT "verification_docs_kind" CHECK ("verification_docs"."kind" in ('business', 'seller', 'change')),
+	CONSTRAINT "verification_docs_status" CHECK ("verification_docs"."status" in ('pending', 'approved', 'rejected')),
+	CONSTRAINT "verification_docs_file" CHECK (file_url is not null or kind = 'change'),
+	CONSTRAINT "verification_docs_decided" CHECK ((status = 'pending') = (decided_at is null)),
+	CONSTRAINT "verification_docs_not_by_self" CHECK (decided_by <> profile_id)
 );
 --> statement-breakpoint
 CREATE TABLE "saved_listings" (
@@ -339,6 +359,7 @@ CREATE INDEX "events_seller_day" ON "events" USING btree ("seller_id","day","lis
 CREATE INDEX "events_listing_day" ON "events" USING btree ("listing_id","day","type");--> statement-breakpoint
 CREATE INDEX "events_viewers" ON "events" USING btree ("seller_id","day","actor_id","actor_country","actor_company_type") WHERE type = 'view';--> statement-breakpoint
 CREATE INDEX "events_asked_about" ON "events" USING btree ("seller_id","listing_id") WHERE type = 'message';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_time_codes_live" ON "one_time_codes" USING btree ("email","purpose");--> statement-breakpoint
 CREATE INDEX "purchases_profile" ON "purchases" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_seq" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
@@ -374,7 +395,11 @@ CREATE INDEX "opened_requirements_requirement" ON "opened_requirements" USING bt
 CREATE UNIQUE INDEX "responses_one_per_seller" ON "responses" USING btree ("requirement_id","seller_id");--> statement-breakpoint
 CREATE INDEX "responses_seller" ON "responses" USING btree ("seller_id","updated_at");--> statement-breakpoint
 CREATE INDEX "responses_listing" ON "responses" USING btree ("listing_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "verification_docs_one_waiting" ON "verification_docs" USING btree ("profile_id","kind") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "verification_docs_profile" ON "verification_docs" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "verification_docs_reviewer" ON "verification_docs" USING btree ("decided_by");--> statement-breakpoint
+CREATE INDEX "verification_docs_queue" ON "verification_docs" USING btree ("submitted_at","id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "verification_docs_history" ON "verification_docs" USING btree ("decided_at","id");--> statement-breakpoint
 CREATE INDEX "saved_listings_listing" ON "saved_listings" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "saved_searches_profile" ON "saved_searches" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "uploads_owner" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
