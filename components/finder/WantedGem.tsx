@@ -4,14 +4,13 @@ import { StyleSheet } from 'react-native';
 import { ShapeIcon } from '@/components/stone/ShapeIcon';
 import { HUE_SWATCHES } from '@/constants/swatches';
 import { RADIUS } from '@/constants/theme';
-import type { Criteria } from '@/domain/finder/types';
-import { usualHue } from '@/domain/finder/usualHue';
+import { usualHue, type Looks } from '@/domain/finder/usualHue';
 import type { Hue } from '@/domain/vocabulary';
 
 const PALE: Hue[] = ['white', 'colourless', 'yellow'];
 
 /** A wanted stone has no photograph, so it is drawn: its first shape, in its colour. */
-export function WantedGem({ wanted, size = 48 }: { wanted: Criteria; size?: number }) {
+export function WantedGem({ wanted, size = 48 }: { wanted: Looks; size?: number }) {
   const hue = usualHue(wanted);
   return (
     <LinearGradient

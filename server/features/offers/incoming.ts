@@ -2,7 +2,7 @@ import { and, eq, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'driz
 
 import { INCOMING_VIEWS, type IncomingRequirement } from '@/domain/finder/types';
 import type { Profile } from '@/domain/member';
-import { keyOf, object, uuid } from '@/domain/validation';
+import { boolean, keyOf, object, uuid } from '@/domain/validation';
 import type { Page } from '@/domain/wire';
 import { notBlocked } from '@/server/features/blocking/between';
 import { isOpen } from '@/server/features/finder/open';
@@ -21,7 +21,7 @@ import { openedRequirements, responses } from './tables';
 
 type Seller = Pick<Profile, 'id' | 'specialties'>;
 
-const filterSchema = object({ view: keyOf(INCOMING_VIEWS), listingId: uuid() });
+const filterSchema = object({ view: keyOf(INCOMING_VIEWS), inStock: boolean(), listingId: uuid() });
 
 const fromOwnMatches = (ctx: Context, sellerId: string, which?: SQL) =>
   sql`from ${listings} where ${and(eq(listings.sellerId, sellerId), isMatch(ctx), which)}`;
@@ -80,10 +80,11 @@ export async function listIncoming(
   seller: Seller,
   query: unknown,
 ): Promise<Page<IncomingRequirement>> {
-  const { view, listingId } = parse(filterSchema, query);
+  const { view, inStock, listingId } = parse(filterSchema, query);
   const stocked = (which?: SQL) => sql`exists (select ${fromOwnMatches(ctx, seller.id, which)})`;
   const forStone = listingId ? stocked(eq(listings.id, listingId)) : undefined;
-  const relevant = forStone ?? or(inArray(requirements.species, seller.specialties), stocked());
+  const bySpecialty = inStock ? undefined : inArray(requirements.species, seller.specialties);
+  const relevant = forStone ?? or(bySpecialty, stocked());
 
   // Answered ones stay after they end, so that the outcome can be seen.
   const [which, since] =
