@@ -25,15 +25,15 @@ async function findMember({ db }: BillingContext, email: string) {
     .where(eq(users.email, email.trim().toLowerCase()));
   if (!member) throw new SetupError(`No member has the address ${email}.`);
   if (!member.id) throw new SetupError(`${email} has not filled in their company details yet.`);
-  return { id: member.id, isConfirmed: member.confirmedAt !== null };
+  // Anyone can sign up under any address, so an unconfirmed one is given nothing.
+  if (!member.confirmedAt)
+    throw new SetupError(`${email} must first confirm their address with the mailed code.`);
+  return member.id;
 }
 
 function setReviewer(email: string, isReviewer: boolean): Command {
   return async (ctx) => {
-    const { id, isConfirmed } = await findMember(ctx, email);
-    // Anyone can sign up under any address, and a reviewer reads every member's documents.
-    if (isReviewer && !isConfirmed)
-      throw new SetupError(`${email} must first confirm their address with the mailed code.`);
+    const id = await findMember(ctx, email);
     await ctx.db.update(profiles).set({ isReviewer }).where(eq(profiles.id, id));
     await accessChanged.send(ctx, { memberId: id });
     return `${email} is ${isReviewer ? 'now' : 'no longer'} a reviewer.`;
@@ -59,7 +59,7 @@ export function readCommand([name, email, ...rest]: string[]): Command {
     throw new SetupError(USAGE);
   const until = readUntil(untilText);
   return async (ctx) => {
-    const subscription = await recordInvoice(ctx, (await findMember(ctx, email)).id, plan, until);
+    const subscription = await recordInvoice(ctx, await findMember(ctx, email), plan, until);
     return subscription?.active
       ? `${email} has the ${subscription.plan} plan until ${subscription.expiresAt}.`
       : `${email} has no active plan.`;

@@ -2,6 +2,7 @@ import { Redirect, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JoiningProgress } from '@/components/joining/JoiningProgress';
 import { Banner, HeroScreen } from '@/components/ui';
 import type { Me } from '@/domain/member';
 import { useFormat } from '@/hooks/useFormat';
@@ -28,6 +29,7 @@ function Paywall({ me }: { me: Me }) {
   return (
     <HeroScreen
       compact
+      heroContent={!subscription && <JoiningProgress step="plan" />}
       icon="ribbon-outline"
       title={t('billing.title')}
       subtitle={t(plan ? 'billing.upgradeSubtitle' : 'billing.subtitle')}

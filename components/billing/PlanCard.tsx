@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StorePlan } from '@/api/billing';
+import { Points } from '@/components/joining/Points';
 import { Badge, Icon, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SHADOWS, SPACE } from '@/constants/theme';
 import type { Plan } from '@/domain/member';
@@ -53,14 +54,7 @@ export function PlanCard({ plan, offer, isCurrent, selected, onPress }: PlanCard
           </View>
         )}
       </Row>
-      {BENEFITS[plan].map((benefit) => (
-        <Row key={benefit} align="flex-start" gap={10}>
-          <Icon name="checkmark-circle" colour="green" />
-          <Text variant="small" style={styles.fill}>
-            {t(`billing.benefits.${benefit}`)}
-          </Text>
-        </Row>
-      ))}
+      <Points points={BENEFITS[plan].map((benefit) => t(`billing.benefits.${benefit}`))} />
     </Touchable>
   );
 }

@@ -42,11 +42,16 @@ export async function transaction<Ctx extends { db: Database }, Result>(
   }
 }
 
-/** The name of the constraint that a failed query broke, if it broke one. */
-export function brokenConstraint(error: unknown): string | undefined {
+function databaseErrorIn(error: unknown): pg.DatabaseError | undefined {
   const cause = error instanceof Error ? (error.cause ?? error) : undefined;
-  return cause instanceof pg.DatabaseError ? cause.constraint : undefined;
+  return cause instanceof pg.DatabaseError ? cause : undefined;
 }
+
+/** The name of the constraint that a failed query broke, if it broke one. */
+export const brokenConstraint = (error: unknown) => databaseErrorIn(error)?.constraint;
+
+/** True when a write pointed at a row that someone else had just deleted. */
+export const pointsAtDeletedRow = (error: unknown) => databaseErrorIn(error)?.code === '23503';
 
 function connectionAdvice(error: unknown, { host, username, pathname }: URL): string {
   if (error instanceof pg.DatabaseError && error.code === '3D000') {

@@ -3,11 +3,13 @@ import type { Logger } from 'pino';
 
 import { LIMITS } from '@/domain/limits';
 
-import { Refusal } from './refusal';
+import { pointsAtDeletedRow } from './database';
+import { notFound, Refusal } from './refusal';
 import { languageOf } from './router';
 
 function asRefusal(error: unknown): Refusal | null {
   if (error instanceof Refusal) return error;
+  if (pointsAtDeletedRow(error)) return notFound();
   // Express and its body parser mark a caller's fault with a 4xx status.
   const { status = 500 } = error as { status?: number };
   if (status === 413) {

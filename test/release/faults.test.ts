@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { createWebSocketClient } from '@/api/webSocketClient';
+import { inTenDays, WANTED } from '@/test/support/scene';
+import { openSocket } from '@/test/support/socketClient';
 
 import { databaseProxy } from './support/databaseProxy';
 import { newDeployment } from './support/deployment';
@@ -14,21 +15,19 @@ const PATIENTLY = { timeout: 50_000, interval: 200 };
 /** Publishes stones and sends messages through `mishap`, then checks that all is well again. */
 async function tradeThrough(deployment, server, mishap) {
   const [seller, buyer] = [await server.seller(), await server.buyer()];
-  const deadline = new Date(Date.now() + 5 * 86_400_000).toISOString().slice(0, 10);
-  await buyer.post('/requirements', {
-    species: 'sapphire',
-    caratMin: 1,
-    caratMax: 3,
-    quantity: 1,
-    currency: 'USD',
-    deadline,
-  });
+  await buyer.post('/requirements', { ...WANTED, deadline: inTenDays() });
   const thread = await buyer.post('/threads', { listingId: (await seller.publish()).id });
-  const say = (text) =>
-    buyer.post(`/threads/${thread.id}/messages`, { clientId: randomUUID(), text });
 
-  vi.stubGlobal('WebSocket', WebSocket);
-  const [socket, frames] = [createWebSocketClient(server.url), []];
+  async function say(text) {
+    const line = await openSocket(server.url);
+    line.send({ type: 'auth', token: buyer.token });
+    const answer = await Promise.race([line.say(thread.id, text), line.closed]);
+    line.socket.close();
+    if (!answer.id) throw new Error('The message was not acknowledged.');
+    return answer;
+  }
+
+  const [socket, frames] = [createWebSocketClient(server.url, { Socket: WebSocket }), []];
   socket.subscribe((frame) => frames.push(frame));
   socket.open(seller.token);
   onTestFinished(() => socket.close());

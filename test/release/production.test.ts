@@ -13,17 +13,10 @@ import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '@/dev/sample/logins';
 import { writeSandboxReceipt } from '@/dev/sandboxReceipt';
 import { SAMPLE_MARK } from '@/server/platform/sampleMark';
 import { findChromium } from '@/test/support/chromium';
+import { COMPANY } from '@/test/support/joining';
 import { PASSWORD, PHOTO_PATH } from '@/test/support/members';
 
 import { newDeployment } from './support/deployment';
-
-const COMPANY = {
-  displayName: 'Ada Stone',
-  companyName: 'Loupe & Tongs',
-  companyType: 'dealer',
-  country: 'GB',
-  phone: '+44 20 7946 0000',
-};
 
 async function mailbox() {
   const letters = [];

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { freshMarketplace } from '@/test/support/freshMarketplace';
+import { openSocket } from '@/test/support/socketClient';
 
 const market = freshMarketplace();
 
@@ -65,11 +66,7 @@ test('only the other participant reports a message, which opens its photo to rev
   const [seller, buyer, reviewer] = await cast();
   const thread = await buyer.post('/threads', { listingId: (await seller.publish()).id });
   const photoUrl = await buyer.upload('message');
-  const message = await buyer.post(`/threads/${thread.id}/messages`, {
-    clientId: 'one',
-    text: 'Look',
-    photoUrl,
-  });
+  const message = await (await openSocket(market.url, buyer)).say(thread.id, 'Look', { photoUrl });
   expect((await reviewer.send('GET', photoUrl)).status).toBe(404);
   for (const member of [buyer, await market.buyer()])
     await expect(report(member, 'message', message.id)).rejects.toThrow('404');
