@@ -2,11 +2,14 @@ import type { ChatFrame } from '@/api/chatSocket';
 import { api } from '@/api/client';
 import { holdMessages, messagesApi } from '@/api/endpoints/messages';
 import { THREAD_LISTS, threadsApi } from '@/api/endpoints/threads';
+import { asFailure } from '@/api/failure';
 import { lastBeforeGap, type Message } from '@/domain/chat';
 
 import type { AppStore } from '..';
 
 const { invalidateTags } = api.util;
+const ACCESS = ['Me', 'Verifications'] as const;
+const CHAT = ['Threads', 'Messages'] as const;
 
 function takeMessage({ dispatch, getState }: AppStore, message: Message) {
   const { threadId, seq } = message;
@@ -19,15 +22,26 @@ function takeMessage({ dispatch, getState }: AppStore, message: Message) {
   else dispatch(messagesApi.util.prefetch('messages', threadId, { force: true }));
 }
 
+/** A catch-up can time out or meet a server fault while the socket itself stays up. */
+function catchUpFailed({ getState }: AppStore): boolean {
+  return api.util.selectInvalidatedBy(getState(), CHAT).some(({ queryCacheKey }) => {
+    const entry = getState().api.queries[queryCacheKey];
+    return entry?.status === 'rejected' && (asFailure(entry.error).status ?? 500) >= 500;
+  });
+}
+
 /** Keeps the cache in step with a frame. After each connection it catches up over the API. */
 export function applyFrame(store: AppStore, frame: ChatFrame): void {
   const { dispatch } = store;
   switch (frame.type) {
     case 'ready':
-      dispatch(invalidateTags(['Me', 'Verifications', 'Threads', 'Messages']));
+      dispatch(invalidateTags([...ACCESS, ...CHAT]));
+      break;
+    case 'pong':
+      if (catchUpFailed(store)) dispatch(invalidateTags([...CHAT]));
       break;
     case 'access:changed':
-      dispatch(invalidateTags(['Me', 'Verifications']));
+      dispatch(invalidateTags([...ACCESS]));
       break;
     case 'error':
       // The API's own answer then signs the member out, locks the screen or closes the thread.

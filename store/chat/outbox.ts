@@ -49,7 +49,7 @@ export function createOutbox(storage: KeyValueStorage, photos: PhotoShelf) {
   async function read(memberId: string): Promise<Outgoing[]> {
     const stored = await entriesUnder(storage, prefixOf(memberId));
     return stored
-      .map(({ text }): Outgoing => JSON.parse(text))
+      .map(({ text }): Outgoing => ({ ...JSON.parse(text), failedTries: 0 }))
       .sort((a, b) => a.writtenAt - b.writtenAt);
   }
 
@@ -90,7 +90,8 @@ export function createOutbox(storage: KeyValueStorage, photos: PhotoShelf) {
     open(memberId: string) {
       ownerId = memberId;
       show([]);
-      lastStep = read(memberId).then((stored) => {
+      lastStep = lastStep.then(async () => {
+ const stored = await read(memberId);
         if (ownerId === memberId) show(stored);
       });
     },
