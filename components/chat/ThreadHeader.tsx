@@ -6,14 +6,15 @@ import { CompanyName } from '@/components/access/CompanyName';
 import { Avatar, BackButton, centred, IconCircle, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { Thread } from '@/domain/chat';
-import { useRequirementText } from '@/hooks/useRequirementText';
+import { dotted } from '@/hooks/useStoneText';
+import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { ThreadOptions } from './ThreadOptions';
 
 /** Who the thread is with. Until it has loaded there is only a title. */
 export function ThreadHeader({ thread, back }: { thread?: Thread; back?: Href }) {
   const { t } = useTranslation();
-  const describe = useRequirementText();
+  const { term, country } = useVocabulary();
   const other = thread?.other;
   const unnamed = {
     companyName: t(thread ? 'chat.deletedUser' : 'chat.thread.title'),
@@ -38,7 +39,7 @@ export function ThreadHeader({ thread, back }: { thread?: Thread; back?: Href })
           />
           {other && (
             <Text variant="caption" colour="secondary" numberOfLines={1}>
-              {describe.company(other)}
+              {dotted(term('companyType', other.companyType), country(other.country))}
             </Text>
           )}
         </View>
