@@ -22,22 +22,28 @@ async function coldStart(storage, reply, token = 'token-of-ada') {
   return { whileWaiting, data: shown(), online: store.getState().connection.online };
 }
 
-test.each(['unreachable', 'timeout'])('a copy is shown, marked offline, only once the server is %s', async (cause) => {
-  const storage = memoryStorage();
-  await coldStart(storage, SEEN);
-  expect(await coldStart(storage, { status: null, cause })).toEqual({
-    whileWaiting: undefined,
-    data: SEEN.data,
-    online: false,
-  });
-});
+test.each(['unreachable', 'timeout'])(
+  'a copy is shown, marked offline, only once the server is %s',
+  async (cause) => {
+    const storage = memoryStorage();
+    await coldStart(storage, SEEN);
+    expect(await coldStart(storage, { status: null, cause })).toEqual({
+      whileWaiting: undefined,
+      data: SEEN.data,
+      online: false,
+    });
+  },
+);
 
-test.each([403, 404])('what the server has answered with %i is not shown offline', async (status) => {
-  const storage = memoryStorage();
-  await coldStart(storage, SEEN);
-  await coldStart(storage, { status, data: {} });
-  expect((await coldStart(storage, UNREACHABLE)).data).toBeUndefined();
-});
+test.each([403, 404])(
+  'what the server has answered with %i is not shown offline',
+  async (status) => {
+    const storage = memoryStorage();
+    await coldStart(storage, SEEN);
+    await coldStart(storage, { status, data: {} });
+    expect((await coldStart(storage, UNREACHABLE)).data).toBeUndefined();
+  },
+);
 
 test('another session sees none of the copies, and erases them', async () => {
   const storage = memoryStorage();

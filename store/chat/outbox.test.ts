@@ -10,10 +10,18 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 const pass = (seconds) => vi.advanceTimersByTimeAsync(seconds * 1000);
-const accept = ({ clientId }, senderId) => [{ type: 'message:new', message: { clientId, senderId } }];
-const refuse = (status) => ({ clientId }) => [{ type: 'error', status, code: 'no', message: 'No.', clientId }];
+const accept = ({ clientId }, senderId) => [
+  { type: 'message:new', message: { clientId, senderId } },
+];
+const refuse =
+  (status) =>
+  ({ clientId }) => [{ type: 'error', status, code: 'no', message: 'No.', clientId }];
 
-function startApp({ memberId = 'ada', storage = memoryStorage(), shelf = memoryPhotoShelf() } = {}) {
+function startApp({
+  memberId = 'ada',
+  storage = memoryStorage(),
+  shelf = memoryPhotoShelf(),
+} = {}) {
   const socket = scriptedSocket(accept);
   const outbox = createOutbox(storage, shelf);
   const upload = vi.fn(async (uri) => ({ fileUrl: `/files/${uri}` }));

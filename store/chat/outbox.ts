@@ -91,7 +91,7 @@ export function createOutbox(storage: KeyValueStorage, photos: PhotoShelf) {
       ownerId = memberId;
       show([]);
       lastStep = lastStep.then(async () => {
- const stored = await read(memberId);
+        const stored = await read(memberId);
         if (ownerId === memberId) show(stored);
       });
     },

@@ -77,7 +77,10 @@ test('acceptance 12: offline message retry', async ({ market, openAs }) => {
 test('a buyer and a seller talk live, until one blocks the other', async ({ market, openAs }) => {
   const [buyer, seller] = [await market.buyer(), await market.seller()];
   const { id } = await seller.publish({ carat: 3.04 });
-  const [atBuyer, atSeller] = await Promise.all([openAs(buyer, `/stone/${id}`), openAs(seller, '/messages')]);
+  const [atBuyer, atSeller] = await Promise.all([
+    openAs(buyer, `/stone/${id}`),
+    openAs(seller, '/messages'),
+  ]);
   await expect(shown(atSeller, 'No conversations yet')).toBeVisible();
   await button(atBuyer, 'Message seller').click();
   await button(atBuyer, 'What is your best price?').click();
@@ -114,7 +117,10 @@ test('a buyer and a seller talk live, until one blocks the other', async ({ mark
   await expect(atBuyer.getByRole('textbox', { name: 'Write a message' })).toBeVisible();
 });
 
-test('a long thread loads older pages on scroll, and stays readable after a deletion', async ({ market, openAs }) => {
+test('a long thread loads older pages on scroll, and stays readable after a deletion', async ({
+  market,
+  openAs,
+}) => {
   const { buyer, seller, threadId } = await openConversation(market);
   const sellerSocket = await openSocket(market.url, seller);
   for (let lot = 1; lot <= 90; lot++) await sellerSocket.say(threadId, `Lot ${lot}.`);

@@ -92,7 +92,9 @@ test(`1,000 messages each arrive once and in order, through cuts and restarts (s
     address: () => `127.0.0.1:${server.port}`,
     isCut: (point, chance) => faults.chance(chance) && (cuts[point] = (cuts[point] ?? 0) + 1),
   };
-  const phones = await Promise.all([buyer, seller].map((one) => startPhone(one, threadIds, network)));
+  const phones = await Promise.all(
+    [buyer, seller].map((one) => startPhone(one, threadIds, network)),
+  );
   onTestFinished(() => {
     for (const phone of phones) phone.stop();
     return server.stop();
@@ -127,5 +129,8 @@ test(`1,000 messages each arrive once and in order, through cuts and restarts (s
       await expect.poll(() => textsOf(phone.shows(id)), patiently).toEqual(textsOf(stored));
     }
   }
-  expect(Object.values(cuts).filter((count) => count >= 10), JSON.stringify(cuts)).toHaveLength(4);
+  expect(
+    Object.values(cuts).filter((count) => count >= 10),
+    JSON.stringify(cuts),
+  ).toHaveLength(4);
 }, 240_000);
