@@ -13,8 +13,8 @@ import type { ComparedStone } from '@/store/compare';
 import { ColumnHead } from './ColumnHead';
 import type { ComparisonRow } from './useComparison';
 
-const LABEL_WIDTH = { narrow: 108, wide: 180 };
-const COLUMN_WIDTH = { min: 122, max: 230 };
+const LABEL_WIDTH = { narrow: 110, wide: 180 };
+const COLUMN_WIDTH = { min: 124, max: 230 };
 
 interface CompareTableProps {
   compared: ComparedStone[];
@@ -49,6 +49,8 @@ export function CompareTable({ compared, rows }: CompareTableProps) {
     <Animated.ScrollView
       horizontal
       bounces={false}
+      snapToInterval={width}
+      decelerationRate="fast"
       scrollEventThrottle={1}
       onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: translateX } } }], {
         useNativeDriver: Platform.OS !== 'web',
@@ -92,7 +94,8 @@ export function CompareTable({ compared, rows }: CompareTableProps) {
                       stone={cell.stone}
                       attribute={attribute}
                       value={cell.value}
-                      weight={differs ? 'semibold' : 'regular'}
+                      weight={differs ? 'medium' : 'regular'}
+                      colour={differs ? 'text' : 'secondary'}
                     />
                   )}
                   {cell?.isLowest && <Badge solid tone="green" label={t('stone.compare.lowest')} />}
@@ -133,6 +136,7 @@ const useStyles = themedStyles((colours) => ({
     zIndex: 1,
     justifyContent: 'center',
     paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.tight,
     paddingVertical: SPACE.small,
     borderRightWidth: 1,
     borderRightColor: colours.border,

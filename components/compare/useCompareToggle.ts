@@ -8,7 +8,6 @@ import { addedToCompare, removedFromCompare } from '@/store/compare';
 import { toast } from '@/utils/toast';
 
 const max = LIMITS.comparedStones;
-const openCompare = () => router.navigate('/compare');
 
 /** Puts a stone into Compare or takes it out. One too many is refused with a toast. */
 export function useCompareToggle(listing: Listing) {
@@ -18,10 +17,9 @@ export function useCompareToggle(listing: Listing) {
   const compared = stones.some(({ id }) => id === listing.id);
 
   function toggle() {
-    if (compared) return void dispatch(removedFromCompare(listing.id));
-    if (stones.length >= max) return toast(t('stone.compare.full', { max }), 'error', openCompare);
-    dispatch(addedToCompare(listing));
-    toast(t('stone.compare.added', { position: stones.length + 1, max }), 'success', openCompare);
+    if (compared) dispatch(removedFromCompare(listing.id));
+    else if (stones.length < max) dispatch(addedToCompare(listing));
+    else toast(t('stone.compare.full', { max }), 'error', () => router.navigate('/compare'));
   }
 
   return { compared, toggle };

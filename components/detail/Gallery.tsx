@@ -73,11 +73,11 @@ export function Gallery({ stone, width, height, inset, onZoom }: GalleryProps) {
                 item === stone.certImageUrl ? (
                   <RemoteImage fileUrl={item} contentFit="contain" style={styles.slide} />
                 ) : (
-                  <>
+                  <View style={styles.slide}>
                     {/* The card's copy is already on the device, and shows while the large one loads. */}
                     <RemoteImage fileUrl={item} size="card" style={styles.slide} />
                     <RemoteImage fileUrl={item} style={styles.slide} />
-                  </>
+                  </View>
                 )
               }
             />

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   // The rail runs to the screen's edges, with room above and below for the cards' shadows.
   rail: { flexGrow: 0, marginHorizontal: -SPACE.gutter, marginVertical: -SPACE.small },
   railContent: { paddingHorizontal: SPACE.gutter - HALF_GAP, paddingVertical: SPACE.small },
-  cell: { width: 176, paddingHorizontal: HALF_GAP },
+  cell: { width: 180, paddingHorizontal: HALF_GAP },
   wideRow: { marginHorizontal: -HALF_GAP },
   wideCell: { width: `${100 / WIDE_COLUMNS}%` },
   action: { marginVertical: -SPACE.small },

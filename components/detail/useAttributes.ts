@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Listing } from '@/domain/listing';
+import { hasAtMostDecimals } from '@/domain/numbers';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted, useStoneText } from '@/hooks/useStoneText';
 import { useVocabulary } from '@/hooks/useVocabulary';
@@ -25,7 +26,10 @@ export function useAttributes() {
     const sides = [lengthMm, widthMm, depthMm];
     // A missing side keeps its place, or a depth would be read as a width.
     const stated = sides.slice(0, sides.map(Boolean).lastIndexOf(true) + 1);
-    const size = stated.map((side) => (side ? format.number(side) : '–')).join(' × ');
+    const decimals = stated.every((side) => hasAtMostDecimals(side ?? 0, 1)) ? 1 : 2;
+    const size = stated
+      .map((side) => side?.toFixed(decimals).replace('.', format.decimalMark) ?? '–')
+      .join(' × ');
     return size ? t('stone.millimetres', { size }) : null;
   }
 
