@@ -95,7 +95,10 @@ const fields = {
   priceOnRequest: boolean().required(),
   market: country().nullable().defined(),
   stockNumber: optionalText(60).defined(),
-  photos: array(text(200).required()).max(LIMITS.listingPhotos).required(),
+  photos: array(text(200).required())
+    .transform((urls: unknown) => (Array.isArray(urls) ? [...new Set(urls)] : urls))
+    .max(LIMITS.listingPhotos)
+    .required(),
 };
 
 /** A draft may be incomplete; what it does hold must be storable. */
