@@ -54,16 +54,14 @@ function HiddenByPrice({ counts, currency }: { counts: SearchCounts; currency?: 
   const { t } = useTranslation();
   const { otherCurrency, onRequest } = counts.hiddenByPrice;
   const reasons = dotted(
-    otherCurrency > 0 && t('discover.results.otherCurrency', { total: otherCurrency, currency }),
-    onRequest > 0 && t('discover.results.onRequest', { total: onRequest }),
+    otherCurrency > 0 && t('discover.results.otherCurrency', { count: otherCurrency, currency }),
+    onRequest > 0 && t('discover.results.onRequest', { count: onRequest }),
   );
   return (
     <Banner
       tone="neutral"
       icon="eye-off-outline"
-      message={
-        reasons && t('discover.results.hidden', { count: otherCurrency + onRequest, reasons })
-      }
+      message={reasons && t('discover.results.hidden', { reasons })}
     />
   );
 }
@@ -74,7 +72,7 @@ export function ResultsHeader({ filters, sort, counts, fromDamagedLink, onChange
     <Column gap={SPACE.tight} style={styles.header}>
       {fromDamagedLink && <Banner tone="warning" message={t('discover.results.damagedLink')} />}
       {counts && <HiddenByPrice counts={counts} currency={filters.currency} />}
-      <Row wrap>
+      <Row>
         <Text variant="label" role="status" style={styles.grow}>
           {counts && t('common.stones', { count: counts.total })}
         </Text>
@@ -96,6 +94,6 @@ export function ResultsHeader({ filters, sort, counts, fromDamagedLink, onChange
 const styles = StyleSheet.create({
   header: { marginBottom: -SPACE.between },
   grow: { flexGrow: 1 },
-  note: { flex: 1 },
+  note: { flexShrink: 1 },
   sort: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
 });

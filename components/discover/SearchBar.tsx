@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { Icon, IconButton, Row, Touchable } from '@/components/ui';
 import { FONTS, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/theme';
@@ -22,11 +22,11 @@ export function SearchBar({ search, prompts, menu }: SearchBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colours = useColours();
-  const isInUse = prompts.focused || search.isTyping;
+  const isInUse = search.focused || search.isTyping;
   const showsMenu = useIsWide() || !isInUse;
 
   return (
-    <View style={[styles.pill, prompts.focused && styles.focused]}>
+    <View style={[styles.pill, search.focused && styles.focused]}>
       {showsMenu && menu}
       <TextInput
         aria-label={t('discover.box.label')}
@@ -78,10 +78,11 @@ const useStyles = themedStyles((colours) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    paddingLeft: 10,
+    paddingLeft: SPACE.small,
     fontFamily: FONTS.regular,
     fontSize: 16,
-    letterSpacing: -0.4,
+    letterSpacing: -0.5,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
     color: colours.text,
     outlineWidth: 0,
     outlineStyle: 'solid',

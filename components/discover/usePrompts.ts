@@ -24,7 +24,7 @@ export interface Prompt {
 export function usePrompts(search: Search) {
   const { t } = useTranslation();
   const labels = useFilterLabels();
-  const [focused, setFocused] = useState(false);
+  const { focused, setFocused } = search;
   const [arrowed, setArrowed] = useState<{ text: string; index: number }>();
   const recent = useAppSelector((state) => state.recentSearches.searches);
   const { data: saved = [] } = useSavedSearchesQuery(undefined, { skip: !focused });
@@ -75,7 +75,6 @@ export function usePrompts(search: Search) {
   return {
     offered,
     active,
-    focused,
     onFocus: () => setFocused(true),
     onBlur() {
       setFocused(false);

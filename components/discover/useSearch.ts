@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { refineSearch } from '@/domain/discover/refining';
 import { LIMITS } from '@/domain/limits';
+import { tidyFilters } from '@/domain/search/criteria';
 import type { Filters, Sort } from '@/domain/search/filters';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useSearchText } from '@/hooks/useSearchText';
@@ -10,9 +11,7 @@ import { searched } from '@/store/recentSearches';
 
 import { useSearchAddress } from './useSearchAddress';
 
-const PAUSE_MS = 150;
-// A word that is not understood is usually one that is half typed.
-const PAUSE_IN_A_WORD_MS = 700;
+const PAUSE_MS = 200;
 
 /** Discover's search: the applied filters, and whatever is being typed over them. */
 export function useSearch() {
@@ -32,7 +31,17 @@ export function useSearch() {
     () => (isTyping ? refineSearch(address.filters, typed) : address.filters),
     [isTyping, address, typed],
   );
-  const settled = useDebounced(filters, typed.text ? PAUSE_IN_A_WORD_MS : PAUSE_MS);
+
+  // Half a trade word would find nothing, so it is left out for as long as it is being completed.
+  const [focused, setFocused] = useState(false);
+  const isMidWord = focused && suggestions.some(({ kind }) => kind !== 'seller');
+  const settled = useDebounced(
+    useMemo(
+      () => (isMidWord ? tidyFilters({ ...filters, text: address.filters.text }) : filters),
+      [isMidWord, filters, address],
+    ),
+    PAUSE_MS,
+  );
 
   const apply = useCallback(
     (next: Filters, sort?: Sort) => {
@@ -46,6 +55,8 @@ export function useSearch() {
     text,
     setText,
     isTyping,
+    focused,
+    setFocused,
     suggestions,
     /** What the chips show, at every keystroke. */
     filters,

@@ -38,7 +38,7 @@ export function StoneFace({ stone, gone }: { stone: Stone; gone?: boolean }) {
         <Text variant="caption" colour="secondary">
           {text.provenance(stone)}
         </Text>
-        <Row spread wrap align="baseline" gap={SPACE.tight} style={styles.prices}>
+        <Row spread align="baseline" gap={SPACE.tight} style={styles.prices}>
           {gone ? (
             <Text variant="label" colour="secondary">
               {t('common.gone')}
@@ -105,5 +105,6 @@ const useStyles = themedStyles((colours) => ({
   },
   lot: { position: 'absolute', bottom: SPACE.small, left: SPACE.small },
   words: { flexGrow: 1, gap: 1, padding: 10 },
-  prices: { marginTop: 'auto', paddingTop: SPACE.tight },
+  // The total keeps to the last line, level with its neighbours', even when the two do not fit on one.
+  prices: { flexWrap: 'wrap-reverse', marginTop: 'auto', paddingTop: SPACE.tight },
 }));

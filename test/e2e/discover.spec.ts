@@ -132,7 +132,7 @@ test('in a wide window a damaged link opens, and slow replies hold nothing up', 
   const replies = held.map((route) => route.request().response());
   await Promise.all(held.map((route) => route.continue()));
   await Promise.all([...replies, page.unrouteAll()]);
-  await expect(shown(page, 'hides 2 stones: 1 not priced in USD · 1 on request')).toBeVisible();
+  await expect(shown(page, '1 stone not priced in USD · 1 stone priced on request')).toBeVisible();
   await expect(titles(page), 'a late reply replaces nothing').toHaveText(['3.00 ct Sapphire']);
 
   const track = await page.getByRole('slider', { name: 'Carat, minimum' }).boundingBox();
