@@ -103,7 +103,7 @@ export function readCell(
   species?: Species | null,
 ): Stated | null {
   const folded = foldPhrase(cell).trim();
-  if (column === 'certLab' && /^(none|no|nc)$/.test(folded)) return { certLab: null };
+  if (column === 'certLab' && /^(none|no|no lab|nc)$/.test(folded)) return { certLab: null };
   if (NOTHING_STATED.test(folded) && !CODES[column].has(folded)) return {};
 
   const meanings = meaningsIn(folded, column);

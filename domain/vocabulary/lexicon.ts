@@ -17,6 +17,8 @@ import { TREATMENT_WORDS, type TreatmentClaim } from './treatments';
 /** Everything that a phrase can mean. "Black" is a colour or an opal, and the reader chooses. */
 export interface Meaning {
   species?: Species;
+  /** A name that several species share. */
+  family?: Species[];
   variety?: Variety;
   shape?: Shape;
   colour?: Colour;
@@ -85,6 +87,8 @@ function buildLexicon(): Map<string, Term> {
   for (const { key, phrase } of phrasesOf(MARKET_WORDS)) add(phrase, { market: key });
   for (const { key, phrase } of phrasesOf(words.SAPPHIRES_BY_HUE))
     add(phrase, { species: 'sapphire', namedHue: key });
+  addAll('jade, 玉, หยก', { family: ['jadeite', 'nephrite'] });
+  addAll('corundum, corindon, 刚玉', { family: ['ruby', 'sapphire'] });
   addAll(words.LAB_GROWN_WORDS, { labGrown: true });
   addAll(words.NATURAL_WORDS, { labGrown: false });
   addAll(words.CERTIFIED_WORDS, { certified: true });

@@ -157,7 +157,7 @@ export const NATURAL_WORDS = `natural, nat, genuine, earth mined, not synthetic,
 export const CERTIFIED_WORDS = `certified, certificate, certificated, cert, report, certifié,
   certifiée, certificat, 证书, 带证, 带证书, มีใบเซอร์, ใบเซอร์, ใบรับรอง`;
 
-export const UNCERTIFIED_WORDS = `uncertified, no cert, no certificate, no report, no lab,
+export const UNCERTIFIED_WORDS = `uncertified, no cert, no certificate, no report,
   non certified, not certified`;
 
 export const ON_REQUEST_WORDS = `por, poa, on request, price on request, on application,

@@ -9,8 +9,8 @@ import type { Synonyms } from './synonyms';
 export type TreatmentClaim = Treatment | 'no_heat' | 'no_oil' | 'filler';
 
 export const TREATMENT_WORDS: Synonyms<TreatmentClaim> = {
-  none: `no treatment, not treated, non treated, without treatment, no enhancement, not enhanced,
-    unenhanced, non traitée, sans traitement, 未处理, 未经处理, 无优化`,
+  none: `none, no treatment, not treated, non treated, without treatment, no enhancement,
+    not enhanced, unenhanced, non traitée, sans traitement, 未处理, 未经处理, 无优化`,
   no_heat: `nh, nte, unheated, unheat, no heat, no heated, no heating, not heated, non heated,
     non heat, never heated, without heat, no heat treatment, not heat treated,
     no indication of heating, no indications of heating, non chauffé, non chauffée, pas chauffé,

@@ -53,6 +53,10 @@ const UNITS = {
   pieces: anyOf('pc, pcs, piece, pieces, stones, 颗, 粒, เม็ด'),
   price: anyOf('total, in total, au total'),
 };
+const UNITS_OF_MONEY = {
+  pricePerCarat: pattern(`${PER_CARAT}|(?:pc|/c)(?![a-z])|${CARAT_UNIT}(?! ?\\d)`),
+  price: UNITS.price,
+};
 
 export function takeDigits(cursor: Cursor, decimalMark: DecimalMark) {
   const digits = cursor.take(DIGITS)?.[1];
@@ -81,9 +85,8 @@ export function takeAmount(cursor: Cursor, decimalMark: DecimalMark): Amount | n
     const multiplier = takeMultiplier(cursor);
     const orMore = cursor.take(PLUS) !== null;
     const currencySign = cursor.take(SIGN_AFTER)?.[1] ?? before;
-    const { pricePerCarat, price } = UNITS;
     const unit = currencySign
-      ? (cursor.takeOneOf({ pricePerCarat, price }) ?? 'price')
+      ? (cursor.takeOneOf(UNITS_OF_MONEY) ?? 'price')
       : cursor.takeOneOf(UNITS);
     const last = unit === 'pricePerCarat' && !currencySign ? cursor.take(SIGN_AFTER) : null;
     return { ...number, multiplier, orMore, unit, currencySign: currencySign ?? last?.[1] };

@@ -13,11 +13,13 @@ export type Clause = Piece & {
   isMarket?: boolean;
   /** Next to the word "colour". */
   isColour?: boolean;
+  /** Said of each stone, where a listing gives the total. */
+  isEach?: boolean;
 };
 
 export const meaningOf = (piece?: Piece): Meaning => (piece?.kind === 'term' ? piece.meaning : {});
 
-const ASKING = ['term', 'grades', 'letters', 'measure', 'text'];
+const ASKING = ['term', 'grades', 'letters', 'measure', 'text', 'each'];
 
 /** Clauses with one subject can share a "not". */
 function subjectOf(clause: Clause): string | undefined {
@@ -57,12 +59,18 @@ function inContext(piece: Piece, next: Piece | undefined, typed: string): Piece 
 
 export function toClauses(pieces: Piece[], typed: string): Clause[] {
   const clauses: Clause[] = [];
+  const isPair = pieces.some((piece) => meaningOf(piece).lot === 'pair');
   let pending: Omit<Clause, keyof Piece> = {};
   for (const [index, scanned] of pieces.entries()) {
     const previous = clauses.at(-1);
     // In "GIA certified" and "GIA lab" the second word adds nothing.
     const repeatsLab = scanned.kind === 'lab' || meaningOf(scanned).certified;
     if (repeatsLab && meaningOf(pieces[index - 1]).certLab) continue;
+
+    if (scanned.kind === 'each' && isPair && previous?.kind === 'measure') {
+      previous.isEach = true;
+      continue;
+    }
 
     const piece = inContext(scanned, pieces[index + 1], typed);
     if (ASKING.includes(piece.kind)) {

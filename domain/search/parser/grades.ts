@@ -11,7 +11,11 @@ const SPACES = /\s*/y;
 const NEXT_DIGIT = /[-–/]([123])(?![a-z\d]|[.,]\d| ?c(?:ts?|arats?)\b)/y;
 const OR_BETTER = anyOf(`+, plus, up, and up, or better, and better, or above, and above, or higher,
   ou mieux, et mieux, 以上, 及以上, 色以上, ขึ้นไป`);
+const AT_LEAST = anyOf('at least, min, minimum, >=, ≥, au moins');
+const BETTER_THAN = anyOf('better than, above, over, >, mieux que');
 const OPENS_A_BOUND = pattern('up ?to\\b|plus de\\b');
+
+type TakeGrade = (cursor: Cursor) => string | undefined;
 
 /** Each scale runs from best to worst. */
 const CLARITY_SCALES: (readonly Clarity[])[] = [
@@ -32,7 +36,7 @@ function takeClarity(cursor: Cursor): string | undefined {
 }
 
 /** The grade at the other end of a range, or "best" when the range is open. */
-function takeOtherEnd(cursor: Cursor, takeGrade: (cursor: Cursor) => string | undefined) {
+function takeOtherEnd(cursor: Cursor, takeGrade: TakeGrade) {
   return (
     cursor.attempt(() => cursor.take(RANGE_WORD) && takeGrade(cursor)) ??
     cursor.attempt(() => (!cursor.take(OPENS_A_BOUND) && cursor.take(OR_BETTER) ? 'best' : null))
@@ -49,22 +53,27 @@ function span(scale: readonly string[], one: string, other: string): string[] {
   return scale.slice(Math.min(...ends.flat()), Math.max(...ends.flat()) + 1);
 }
 
+function takeRange(cursor: Cursor, scales: (readonly string[])[], takeGrade: TakeGrade): string[] {
+  const floor = cursor.takeOneOf({ included: AT_LEAST, excluded: BETTER_THAN });
+  const first = takeGrade(cursor);
+  if (!first) return [];
+  const digit = /\d/.test(first) && cursor.take(NEXT_DIGIT)?.[1];
+  const stated = digit ? first.replace(/\d/, digit) : takeOtherEnd(cursor, takeGrade);
+  const other = stated ?? (floor && 'best');
+  const grades = other ? scales.flatMap((scale) => span(scale, first, other)) : [];
+  const excluded: string[] = floor === 'excluded' ? [first, ...gradesWithin(first)] : [];
+  return grades.filter((grade) => !excluded.includes(grade));
+}
+
 /** "D-F", "G or better". */
 export const readColourRange: Reader = (cursor) => {
-  const takeLetter = () => cursor.take(LETTER)?.[1];
-  const first = takeLetter();
-  const other = first && takeOtherEnd(cursor, takeLetter);
-  if (!first || !other) return null;
-  return { kind: 'grades', list: 'colour', values: span(DIAMOND_COLOURS, first, other) };
+  const values = takeRange(cursor, [DIAMOND_COLOURS], () => cursor.take(LETTER)?.[1]);
+  return values.length > 0 ? { kind: 'grades', list: 'colour', values } : null;
 };
 
-/** "IF-VS2", "VS1-2", "VS+", "eye clean or better". */
+/** "IF-VS2", "VS1-2", "VS+", "better than SI1", "eye clean or better". */
 export const readClarityRange: Reader = (cursor) => {
-  const first = takeClarity(cursor);
-  if (!first) return null;
-  const digit = /\d/.test(first) && cursor.take(NEXT_DIGIT)?.[1];
-  const other = digit ? first.replace(/\d/, digit) : takeOtherEnd(cursor, takeClarity);
-  const grades = other ? CLARITY_SCALES.flatMap((scale) => span(scale, first, other)) : [];
+  const grades = takeRange(cursor, CLARITY_SCALES, takeClarity);
   const bare = ['vvs', 'vs', 'si', 'i'].filter((grade) =>
     gradesWithin(grade).every((one) => grades.includes(one)),
   );

@@ -1,8 +1,9 @@
-import { speciesOf, type Species } from '@/domain/vocabulary';
+import { MAX_AMOUNT } from '@/domain/money';
+import { MAX_CARAT, speciesOf, type Species } from '@/domain/vocabulary';
 import { HUE_OF_VARIETY } from '@/domain/vocabulary/synonyms';
 
 import { mergeFilters, tidyFilters } from '../criteria';
-import { RANGES, type Filters } from '../filters';
+import { FLAGS, RANGES, type Filters, type Flag } from '../filters';
 import { meaningOf, toClauses, type Clause } from './clauses';
 import type { ParseOptions, Piece } from './reader';
 import { scan } from './scan';
@@ -11,10 +12,14 @@ import { gradeFilters, letterFilters, termFilters, type Setting } from './terms'
 
 /** The species that the text names, outright or by a variety such as tsavorite. */
 function speciesIn(clauses: Clause[]): Species[] {
-  const named = clauses.flatMap((clause) => {
-    const { species, variety, colour } = clause.deniedBy ? {} : meaningOf(clause);
-    const owners = variety && !colour && !HUE_OF_VARIETY[variety] ? speciesOf(variety) : [];
-    return species ?? (owners.length === 1 ? owners : []);
+  const named = clauses.flatMap((clause, index) => {
+    const { species, family, variety, colour } = clause.deniedBy ? {} : meaningOf(clause);
+    const next = clauses[index + 1];
+    // In "fire agate" it only describes the next word.
+    const isAdjective = !next?.link && (meaningOf(next).species ?? meaningOf(next).family);
+    const namesSpecies = variety && !colour && !HUE_OF_VARIETY[variety] && !isAdjective;
+    const owners = namesSpecies ? speciesOf(variety) : [];
+    return species ?? family ?? (owners.length === 1 ? owners : []);
   });
   return [...new Set(named)];
 }
@@ -30,6 +35,14 @@ function withMeasure(filters: Filters, measure: Filters): Filters | null {
   return isReversed || (Object.keys(added) as (keyof Filters)[]).some(isOverruled) ? null : merged;
 }
 
+function forTwo(each: Filters): Filters {
+  const totals = (['caratMin', 'caratMax', 'priceMin', 'priceMax'] as const).map((bound) => [
+    bound,
+    each[bound] && Math.min(each[bound] * 2, bound.startsWith('carat') ? MAX_CARAT : MAX_AMOUNT),
+  ]);
+  return { ...each, ...Object.fromEntries(totals) };
+}
+
 function choicesOf(clause: Clause, setting: Setting): Filters | null {
   if (clause.kind === 'term') return termFilters(clause, clause.meaning, setting);
   if (clause.kind === 'grades') return gradeFilters(clause, clause.list, clause.values, setting);
@@ -38,9 +51,12 @@ function choicesOf(clause: Clause, setting: Setting): Filters | null {
 
 function withClause(filters: Filters, clause: Clause, setting: Setting): Filters | null {
   if (clause.kind === 'measure')
-    return clause.deniedBy ? null : withMeasure(filters, clause.filters);
+    return clause.deniedBy
+      ? null
+      : withMeasure(filters, clause.isEach ? forTwo(clause.filters) : clause.filters);
   const choices = choicesOf(clause, setting);
-  if (!choices) return null;
+  const isContradicted = (flag: Flag) => flag in filters && choices?.[flag] === !filters[flag];
+  if (!choices || FLAGS.some(isContradicted)) return null;
   // "Natural" is kept, though it is the default, so that it can overrule an applied "lab-grown".
   const labGrown = choices.labGrown ?? filters.labGrown;
   return { ...mergeFilters(filters, choices), ...(labGrown === false && { labGrown }) };

@@ -23,6 +23,7 @@ const LABELS = {
   carat: pattern(`${CARAT_UNIT}(?: weight)?|(?:weight|size|poids)(?![a-z])|重量|ขนาด|หนัก`),
 };
 const COLON = pattern('[:=](?![<>])|\\.(?= )');
+const SLASH = /\/(?=\d)/y;
 const BETWEEN = anyOf('between, entre, ระหว่าง');
 const AND = anyOf('and, &, et, และ, กับ');
 const OR = anyOf('or, ou, 或, หรือ');
@@ -30,7 +31,7 @@ const NOT = anyOf('not, no, nothing, never, pas, 不, ไม่');
 
 const BEFORE = {
   max: anyOf(`<, <=, =<, ≤, under, below, less than, lower than, smaller than, cheaper than, up to,
-    max, maximum, at most, within, moins de, jusqu à, sous, 低于, 小于, 少于, 最多, 最高, 不到,
+    to, max, maximum, at most, within, moins de, jusqu à, sous, 低于, 小于, 少于, 最多, 最高, 不到,
     ต่ำกว่า, น้อยกว่า, สูงสุด, ไม่ถึง`),
   min: anyOf(`>, >=, =>, ≥, over, above, more than, greater than, bigger than, larger than,
     higher than, exceeding, from, starting at, starting from, min, minimum, at least, plus de,
@@ -80,7 +81,8 @@ export function takeQuantity(cursor: Cursor, decimalMark: DecimalMark): Quantity
 
   const second = cursor.attempt(() => {
     const whole = cursor.take(OR) !== null;
-    const joined = whole || cursor.take(RANGE_WORD) || (between && cursor.take(AND));
+    const joined =
+      whole || cursor.take(RANGE_WORD) || cursor.take(SLASH) || (between && cursor.take(AND));
     const amount = joined && takeAmount(cursor, decimalMark);
     return amount && agree(first.unit, amount.unit) ? { ...amount, whole } : undefined;
   });

@@ -9,7 +9,8 @@ import { Cursor, type ParseOptions, type Piece, type Reader } from './reader';
 import { keepSellerNames } from './sellerNames';
 import { readMistypedPhrase, readMistypedWord } from './typos';
 
-const THAI_DIGITS = '๐๑๒๓๔๕๖๗๘๙';
+// Folding leaves Thai digits alone, and would take the stroke off "≠".
+const RESPELT = new Map([...'๐๑๒๓๔๕๖๗๘๙'].map((thai, digit) => [thai, `${digit}`])).set('≠', '!=');
 const QUOTED = /["“”«][^"“”»]+["“”»]?/y;
 const CODE = /[a-z\d]+(?:[-/_.][a-z\d]+)*/y;
 const NUMBERED = /(?=[a-z\-/]*\d)/.source;
@@ -19,10 +20,13 @@ const CODE_LABEL = new RegExp(
 );
 const MEASURED = new RegExp(`\\d(?:${CARAT_UNIT}|mm|x\\d)`);
 const SIGNS = {
-  filler: /[dl]['’]/y,
+  not: /w\/o(?:ut)?\b|!=/y,
+  filler: /[dl]['’]|w\//y,
   or: /[/|]/y,
   and: /[,&、]/y,
 };
+/** Passing over one of these would change the meaning of what follows it. */
+const UNREAD_SIGN = /[<>≤≥$€£¥฿₹]=? ?[^\s$€£¥฿₹]+/y;
 const MINUS = /[-!](?=[^\s\d-])/y;
 
 const readQuoted: Reader = (cursor) => cursor.take(QUOTED) && { kind: 'text' };
@@ -50,6 +54,7 @@ const readSign: Reader = (cursor) => {
 };
 
 const readUnknownWord: Reader = (cursor) => {
+  if (cursor.take(UNREAD_SIGN)) return { kind: 'text' };
   const [word] = phrasesAt(cursor.text, cursor.at);
   if (!word) return null;
   cursor.at = word.end;
@@ -95,8 +100,7 @@ export function foldWithPlaces(typed: string) {
   let folded = '';
   const places: number[] = [];
   for (const { 0: character, index } of typed.matchAll(/[^]/gu)) {
-    const digit = THAI_DIGITS.indexOf(character);
-    folded += digit < 0 ? foldPhrase(character).replace(/[\s\0]/g, ' ') : digit;
+    folded += RESPELT.get(character) ?? foldPhrase(character).replace(/[\s\0]/g, ' ');
     while (places.length < folded.length) places.push(index);
   }
   return { folded, placeOf: (at: number) => places[at] ?? typed.length };

@@ -27,7 +27,8 @@ function varietyFilters(clause: Clause, variety: Variety, { species }: Setting):
   // "Black" is an opal only among opals, and a lavender sapphire is no spinel.
   const hue = meaningOf(clause).colour ?? (species.length > 0 && HUE_OF_VARIETY[variety]);
   if (hue && !fits) return choose(clause, 'colour', hue);
-  return owners.length === 1 && !clause.deniedBy ? { species: owners, ...chosen } : chosen;
+  const namesSpecies = owners.length === 1 && !clause.deniedBy && (fits || species.length === 0);
+  return namesSpecies ? { species: owners, ...chosen } : chosen;
 }
 
 function treatmentFilters(clause: Clause, claim: TreatmentClaim, setting: Setting): Filters {
@@ -83,6 +84,7 @@ export function termFilters(clause: Clause, meaning: Meaning, setting: Setting):
   const { species, namedHue, variety, colour, clarity, treatment, origin, market } = meaning;
   if (isEmeraldCut(clause, setting)) return { shape: ['emerald'] };
   if (species && namedHue && !clause.deniedBy) return { species: [species], colour: [namedHue] };
+  if (meaning.family) return choose(clause, 'species', ...meaning.family);
   if (variety) return varietyFilters(clause, variety, setting);
   if (treatment) return treatmentFilters(clause, treatment, setting);
   if (colour) return choose(clause, 'colour', ...huesLike(colour, setting));
