@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { CHOICES } from '@/domain/search/filters';
+import { TRAITS_VERSION } from '@/server/features/listings/traits';
 import { freshMarketplace } from '@/test/support/freshMarketplace';
 
 const market = freshMarketplace();
@@ -159,4 +161,12 @@ test('a malformed filter or cursor gets a 400 that names it', async () => {
     expect([status, Object.keys(body.fields ?? {})], query).toEqual([400, [field]]);
   }
   expect((await buyer.get('/listings?species=&caratMin=&sort=&q=')).items).toHaveLength(2);
+});
+
+test('the stored traits follow today’s vocabulary (if not, run npm run db:generate)', async () => {
+  const indexes = await market.query('select from pg_indexes where indexname = $1', [
+    `listings_traits_${TRAITS_VERSION}`,
+  ]);
+  expect(indexes).toHaveLength(1);
+  for (const values of Object.values(CHOICES)) expect(values.length).toBeLessThan(256);
 });

@@ -30,7 +30,9 @@ import { ownedBy } from '@/server/features/members/tables';
 import { among, carats, instant, keyArray, money } from '@/server/platform/columns';
 
 import { LISTING_KEYWORDS } from './keywords';
+import { LISTING_TRAITS, NAMED_LOCALITY, TRAITS_VERSION } from './traits';
 
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 const millimetres = () => numeric({ precision: 5, scale: 2, mode: 'number' });
 
@@ -43,6 +45,11 @@ const SEARCHED = [
   'namedLocality', 'pieces', 'publishedAt', 'sellerId', 'id',
 ] as const;
 type Searched = (typeof SEARCHED)[number];
+
+// prettier-ignore
+const COUNTED = [
+  'species', 'carat', 'traits', 'currency', 'askingPrice', 'askingPerCarat', 'lengthMm', 'widthMm',
+] as const;
 
 /** Active listings in one order, with all that a search asks of them, so it never reads the table. */
 function coveringIndex(
@@ -77,11 +84,7 @@ export const listings = pgTable(
     treatmentNote: text(),
     origin: text(),
     locality: text(),
-    namedLocality: text()
-      .$type<Locality>()
-      .generatedAlwaysAs(
-        sql`case when locality ~* 'kashmir|cachemire|克什米尔|แคชเมียร์' then 'kashmir' when locality ~* 'africa|afrique|非洲|แอฟริกา' then 'africa' end`,
-      ),
+    namedLocality: text().$type<Locality>().generatedAlwaysAs(sql.raw(NAMED_LOCALITY)),
     labGrown: boolean().notNull().default(false),
     certLab: text().$type<Lab>(),
     certNumber: text(),
@@ -97,6 +100,7 @@ export const listings = pgTable(
     market: text(),
     stockNumber: text(),
     keywords: tsvector().generatedAlwaysAs(LISTING_KEYWORDS),
+    traits: bytea().generatedAlwaysAs(LISTING_TRAITS),
     photos: keyArray(),
     publishedAt: instant(),
     createdAt: instant().notNull(),
@@ -123,6 +127,9 @@ export const listings = pgTable(
       .where(sql`status = 'active'`),
     index('listings_keywords')
       .using('gin', table.keywords)
+      .where(sql`status = 'active'`),
+    index(`listings_traits_${TRAITS_VERSION}`)
+      .on(table.labGrown, ...COUNTED.map((column) => table[column]))
       .where(sql`status = 'active'`),
     coveringIndex('listings_by_species', table, ['species', 'carat', 'id']),
     coveringIndex('listings_by_date', table, ['publishedAt', 'id']),

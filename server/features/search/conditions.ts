@@ -1,9 +1,9 @@
 import {
   and,
   eq,
+  gt,
   gte,
   inArray,
-  isNotNull,
   isNull,
   lte,
   notInArray,
@@ -20,40 +20,53 @@ import {
   FACETS,
   type Facet,
   type Filters,
+  type ListFilter,
 } from '@/domain/search/filters';
-import { COUNTRIES_WITHIN } from '@/domain/vocabulary';
+import { COUNTRIES_WITHIN, LABS } from '@/domain/vocabulary';
 import { startsAKeyword } from '@/server/features/listings/keywords';
 import { justLapsedSellers } from '@/server/features/listings/reading';
 import { listings } from '@/server/features/listings/tables';
+import { codeOf, TRAITS } from '@/server/features/listings/traits';
 import type { Context } from '@/server/platform/context';
 
 import { sellersByWord, wordsToFind } from './sellers';
 
 type Conditions = Partial<Record<Group, SQL>>;
 
-const LOT_CONDITIONS = {
-  single: sql`${listings.pieces} = 1`,
-  pair: sql`${listings.pieces} = 2`,
-  parcel: sql`${listings.pieces} > 2`,
+/** Asks whether a listing's value is one of these. */
+type Among = (list: ListFilter, values: string[]) => SQL;
+
+/** For pages, where PostgreSQL needs the columns' statistics to choose an index. */
+const byColumn: Among = (list, values) => {
+  if (list === 'lot') {
+    const [one, two] = [eq(listings.pieces, 1), eq(listings.pieces, 2)];
+    const lots = values.map((lot) => ({ single: one, pair: two })[lot] ?? gt(listings.pieces, 2));
+    return sql`${or(...lots)}`;
+  }
+  return inArray(list === 'locality' ? listings.namedLocality : listings[list], values);
 };
 
-function anyChosen(filters: Filters, facet: Facet, side: '' | 'Not'): SQL | undefined {
-  if (facet === 'lot')
-    return or(...(filters[`lot${side}`] ?? []).map((lot) => LOT_CONDITIONS[lot]));
-  const localities = (facet === 'origin' && filters[`locality${side}`]) || [];
-  const values = [
-    ...valuesOf(filters, `${facet}${side}`),
-    ...localities.flatMap((locality) => COUNTRIES_WITHIN[locality]),
-  ];
-  return or(
-    values.length > 0 ? inArray(listings[facet], values) : undefined,
-    localities.length > 0 ? inArray(listings.namedLocality, localities) : undefined,
-  );
-}
+/** For counts, which read the narrow index of traits. */
+export const byTraits: Among = (list, values) => {
+  if (list === 'species') return byColumn(list, values);
+  const codes = values.map((value) => codeOf(list, value));
+  return sql.raw(`get_byte(traits, ${TRAITS.indexOf(list)}) in (${codes})`);
+};
 
-function facetCondition(filters: Filters, facet: Facet): SQL | undefined {
-  const excluded = anyChosen(filters, facet, 'Not');
-  return and(anyChosen(filters, facet, ''), excluded && sql`(${excluded}) is not true`);
+function facetCondition(filters: Filters, facet: Facet, among: Among): SQL | undefined {
+  function anyOf(side: '' | 'Not') {
+    const localities = (facet === 'origin' && filters[`locality${side}`]) || [];
+    const values = [
+      ...valuesOf(filters, `${facet}${side}`),
+      ...localities.flatMap((locality) => COUNTRIES_WITHIN[locality]),
+    ];
+    return or(
+      values.length > 0 ? among(facet, values) : undefined,
+      localities.length > 0 ? among('locality', localities) : undefined,
+    );
+  }
+  const excluded = anyOf('Not');
+  return and(anyOf(''), excluded && sql`(${excluded}) is not true`);
 }
 
 const within = (value: SQLWrapper, min?: number, max?: number) =>
@@ -80,9 +93,9 @@ function sizeCondition(filters: Filters): SQL | undefined {
   );
 }
 
-function presence(column: SQLWrapper, wanted: boolean | undefined): SQL | undefined {
+function whether(wanted: boolean | undefined, condition: SQL): SQL | undefined {
   if (wanted === undefined) return undefined;
-  return wanted ? isNotNull(column) : isNull(column);
+  return wanted ? condition : sql`(${condition}) is not true`;
 }
 
 async function textCondition(ctx: Context, text: string): Promise<SQL> {
@@ -98,11 +111,11 @@ async function textCondition(ctx: Context, text: string): Promise<SQL> {
   return and(...eachWord) ?? sql`false`;
 }
 
-async function conditionsOf(ctx: Context, filters: Filters): Promise<Conditions> {
+async function conditionsOf(ctx: Context, filters: Filters, among: Among): Promise<Conditions> {
   const { currency = DEFAULT_CURRENCY, labGrown, priceOnRequest, sellerId, text } = filters;
   const inCurrency = (range?: SQL) => range && and(eq(listings.currency, currency), range);
   return {
-    ...Object.fromEntries(FACETS.map((facet) => [facet, facetCondition(filters, facet)])),
+    ...Object.fromEntries(FACETS.map((facet) => [facet, facetCondition(filters, facet, among)])),
     carat: within(listings.carat, filters.caratMin, filters.caratMax),
     price: inCurrency(within(listings.askingPrice, filters.priceMin, filters.priceMax)),
     pricePerCarat: inCurrency(
@@ -110,11 +123,8 @@ async function conditionsOf(ctx: Context, filters: Filters): Promise<Conditions>
     ),
     size: sizeCondition(filters),
     labGrown: labGrown === undefined ? undefined : eq(listings.labGrown, labGrown),
-    certified: presence(listings.certLab, filters.certified),
-    priceOnRequest: presence(
-      listings.askingPrice,
-      priceOnRequest === undefined ? undefined : !priceOnRequest,
-    ),
+    certified: whether(filters.certified, among('certLab', [...LABS])),
+    priceOnRequest: whether(priceOnRequest, isNull(listings.askingPrice)),
     sellerId: sellerId ? eq(listings.sellerId, sellerId) : undefined,
     text: text ? await textCondition(ctx, text) : undefined,
   };
@@ -122,7 +132,7 @@ async function conditionsOf(ctx: Context, filters: Filters): Promise<Conditions>
 
 /** Exactly what `filters` ask, of listings in any status, natural or not. */
 export async function matchingFilters(ctx: Context, filters: Filters): Promise<SQL | undefined> {
-  return and(...Object.values(await conditionsOf(ctx, filters)));
+  return and(...Object.values(await conditionsOf(ctx, filters, byColumn)));
 }
 
 /** A buyer's search among the stones on sale. */
@@ -135,10 +145,14 @@ export interface Scope {
   whereGrownOtherwise: SQL;
 }
 
-export async function scopeOf(ctx: Context, filters: Filters): Promise<Scope> {
+export async function scopeOf(ctx: Context, filters: Filters, among = byColumn): Promise<Scope> {
   // Read first and not as a subquery, which would cost every row a look-up in an empty list.
   const lapsed = (await justLapsedSellers(ctx)).map(({ id }) => id);
-  const conditions = await conditionsOf(ctx, { ...filters, labGrown: filters.labGrown ?? false });
+  const conditions = await conditionsOf(
+    ctx,
+    { ...filters, labGrown: filters.labGrown ?? false },
+    among,
+  );
   const groups = GROUPS.filter((group) => conditions[group]);
   const where: Scope['where'] = ({ without } = { without: [] }) =>
     sql`${listings.status} = 'active' and ${and(

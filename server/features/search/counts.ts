@@ -1,102 +1,94 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import {
-  CARAT_STOPS,
-  FACETS,
-  hasPriceRange,
-  type Facet,
-  type Filters,
-} from '@/domain/search/filters';
+import { CARAT_STOPS, CHOICES, FACETS, type Facet, type Filters } from '@/domain/search/filters';
 import { filtersKey } from '@/domain/search/params';
 import type { SearchCounts } from '@/domain/search/types';
-import { LOTS } from '@/domain/vocabulary';
+import { SPECIES } from '@/domain/vocabulary';
 import { listings } from '@/server/features/listings/tables';
+import { TRAITS, type Trait } from '@/server/features/listings/traits';
 import type { Context } from '@/server/platform/context';
 
-import { scopeOf, type Scope } from './conditions';
+import { byTraits, scopeOf, type Scope } from './conditions';
 import { tally } from './tally';
 
 /** The slow counts are the broadest, which everybody shares and nobody checks to the stone. */
 const CACHED_ABOVE = 20_000;
 const broadCounts = new LRUCache<string, SearchCounts>({ max: 500, ttl: 10_000 });
 
-type Axis = Facet | 'carat';
-const AXES: Axis[] = [...FACETS, 'carat'];
+/** Stones that the search finds, or that it would find but for the one filter that is named. */
+type Heap = { name: string; stones: number; traits: Buffer | null };
 
-/** Counting axes that vary together in one hash table is far cheaper than a table for each. */
-const BUNDLES: Axis[][] = [
-  ['species', 'variety', 'colour', 'shape'],
-  ['clarity', 'treatment', 'certLab'],
-  ['origin', 'market'],
-  ['carat', 'lot'],
-];
+const COUNTED_WITHIN_SPECIES = [...FACETS.filter((facet) => facet !== 'species'), 'carat' as const];
 
-type Row = { part: string; stones: number } & Record<Axis, string | null>;
-
-function valueOn(axis: Axis): SQL {
-  if (axis === 'lot') return sql`least(${listings.pieces}, 3)`;
-  if (axis !== 'carat') return sql`${listings[axis]}`;
-  return sql`width_bucket(${listings.carat}, ${sql.raw(`'{${CARAT_STOPS}}'::numeric[]`)})`;
-}
-
-function countBy(part: string, where: SQL, bundles: Axis[][] = []): SQL {
-  const columns = AXES.map((axis) => {
-    const value = bundles.flat().includes(axis) ? valueOn(axis) : sql`null`;
-    return sql`${value}::text as ${sql.identifier(axis)}`;
+/** One pass over the chosen species serves every facet. A stone that fails two filters is in no heap. */
+function withinSpecies(scope: Scope, { currency }: Filters): SQL {
+  const { conditions } = scope;
+  const whyHidden = sql`case when ${listings.askingPrice} is null then 'onRequest'
+    when ${listings.currency} <> ${currency} then 'otherCurrency' end`;
+  const tests = [
+    ...COUNTED_WITHIN_SPECIES.map((trait) => ({ name: sql`${trait}`, passes: conditions[trait] })),
+    { name: whyHidden, passes: and(conditions.price, conditions.pricePerCarat) },
+  ].filter(({ passes }) => passes);
+  const failures = tests.map(({ name, passes }, index) => {
+    const passesTheRest = and(sql`true`, ...tests.slice(index + 1).map((test) => test.passes));
+    return sql` when (${passes}) is not true then case when ${passesTheRest} then ${name} end`;
   });
-  const sets = bundles.map((bundle) => sql`${bundle.map(valueOn)}`);
-  return sql`select ${part} as part, count(*)::int as stones, ${sql.join(columns, sql`, `)}
-    from ${listings} where ${where} ${sql`group by grouping sets ${sets}`.if(sets.length > 0)}`;
+  return sql`select name, count(*)::int as stones, string_agg(traits, '') as traits from (
+      select traits, case ${sql.join(failures)} when true then 'found' end as name from ${listings}
+      where ${scope.where({ without: [...COUNTED_WITHIN_SPECIES, 'price', 'pricePerCarat'] })}
+    ) stone where name is not null group by name`;
 }
 
-function hiddenByPrice(scope: Scope, { currency }: Filters): SQL[] {
-  const where = scope.where({ without: ['price', 'pricePerCarat'] });
-  const { askingPrice } = listings;
-  return [
-    countBy('onRequest', sql`${where} and ${askingPrice} is null`),
-    countBy(
-      'otherCurrency',
-      sql`${where} and ${askingPrice} is not null and ${listings.currency} <> ${currency}`,
-    ),
-  ];
+function otherSpecies(scope: Scope, { species = SPECIES, speciesNot = [] }: Filters): SQL {
+  // Naming each of them lets the index skip to the carat range within it.
+  const others = SPECIES.filter((one) => !species.includes(one) || speciesNot.includes(one));
+  return sql`select ${listings.species}, count(*)::int, null from ${listings}
+    where ${scope.where({ without: ['species'] })} and ${inArray(listings.species, others)} group by 1`;
+}
+
+const grownOtherwise = (scope: Scope) =>
+  sql`select 'grownOtherwise', count(*)::int, null from ${listings} where ${scope.whereGrownOtherwise}`;
+
+/** How many stones have each code of a trait, were it not filtered by. The first is for code 1. */
+function countCodes(heaps: Heap[], trait: Trait): number[] {
+  const counts = new Uint32Array(256);
+  for (const { name, traits } of heaps) {
+    if (!traits || (name !== 'found' && name !== trait)) continue;
+    for (let at = TRAITS.indexOf(trait); at < traits.length; at += TRAITS.length) {
+      const code = traits[at] ?? 0;
+      counts[code] = (counts[code] ?? 0) + 1;
+    }
+  }
+  return [...counts.subarray(1)];
 }
 
 async function countAfresh(ctx: Context, filters: Filters): Promise<SearchCounts> {
-  const scope = await scopeOf(ctx, filters);
-  const narrowed = AXES.filter((axis) => scope.conditions[axis]);
-  const open = BUNDLES.map((bundle) => bundle.filter((axis) => !narrowed.includes(axis))).filter(
-    (bundle) => bundle.length > 0,
-  );
-  // One scan serves every axis that is left open. Each narrowed one needs a wider scan of its own.
-  const rows = await tally<Row>(ctx, [
-    countBy('found', scope.where(), open),
-    ...narrowed.map((axis) => countBy(axis, scope.where({ without: [axis] }), [[axis]])),
-    countBy('otherGrowth', scope.whereGrownOtherwise),
-    ...(hasPriceRange(filters) ? hiddenByPrice(scope, filters) : []),
+  const scope = await scopeOf(ctx, filters, byTraits);
+  const heaps = await tally<Heap>(ctx, [
+    withinSpecies(scope, filters),
+    otherSpecies(scope, filters),
+    grownOtherwise(scope),
   ]);
+  const stonesIn = (name: string) => heaps.find((heap) => heap.name === name)?.stones ?? 0;
 
-  const stonesIn = (part: string) =>
-    rows.reduce((sum, row) => sum + (row.part === part ? row.stones : 0), 0);
-  function countsOn(axis: Axis): Record<string, number> {
-    const counts: Record<string, number> = {};
-    for (const { [axis]: value, stones } of rows) {
-      const key = axis === 'lot' ? LOTS[Number(value) - 1] : value;
-      if (key) counts[key] = (counts[key] ?? 0) + stones;
-    }
-    return counts;
+  function countsOf(facet: Facet): Record<string, number> {
+    const counts = countCodes(heaps, facet);
+    const entries = CHOICES[facet].map((value, index) => [
+      value,
+      counts[index] || (facet === 'species' && stonesIn(value)),
+    ]);
+    return Object.fromEntries(entries.filter(([, stones]) => stones));
   }
 
-  // Every bundle counts each stone once.
-  const total = stonesIn('found') / Math.max(open.length, 1);
-  const bars = countsOn('carat');
-  const facets = Object.fromEntries(FACETS.map((facet) => [facet, countsOn(facet)]));
+  const [total, otherTotal] = [stonesIn('found'), stonesIn('grownOtherwise')];
+  const facets = Object.fromEntries(FACETS.map((facet) => [facet, countsOf(facet)]));
   return {
     total,
     facets: facets as SearchCounts['facets'],
-    caratHistogram: CARAT_STOPS.map((_, index) => bars[index + 1] ?? 0),
-    natural: filters.labGrown ? stonesIn('otherGrowth') : total,
-    labGrown: filters.labGrown ? total : stonesIn('otherGrowth'),
+    caratHistogram: countCodes(heaps, 'carat').slice(0, CARAT_STOPS.length),
+    natural: filters.labGrown ? otherTotal : total,
+    labGrown: filters.labGrown ? total : otherTotal,
     hiddenByPrice: { otherCurrency: stonesIn('otherCurrency'), onRequest: stonesIn('onRequest') },
   };
 }

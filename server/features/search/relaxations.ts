@@ -6,7 +6,7 @@ import type { Relaxation } from '@/domain/search/types';
 import { listings } from '@/server/features/listings/tables';
 import type { Context } from '@/server/platform/context';
 
-import { scopeOf, type Scope } from './conditions';
+import { byTraits, scopeOf, type Scope } from './conditions';
 import { tally } from './tally';
 
 const MOST_OFFERED = 2;
@@ -49,7 +49,7 @@ async function droppingFewest(ctx: Context, scope: Scope): Promise<Way[]> {
 
 /** The least that a search which found nothing must give up to find stones. */
 export async function relaxationsOf(ctx: Context, filters: Filters): Promise<Relaxation[]> {
-  const scope = await scopeOf(ctx, filters);
+  const scope = await scopeOf(ctx, filters, byTraits);
   const single = await droppingOne(ctx, scope);
   const ways = single.length > 0 ? single : await droppingFewest(ctx, scope);
   return ways
