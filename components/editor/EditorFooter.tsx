@@ -9,8 +9,9 @@ import type { Editor } from './useListingEditor';
 export function EditorFooter({ editor }: { editor: Editor }) {
   const { t } = useTranslation();
   const { form, faults, attempts, isDraft, busy, run } = editor;
-  const outcome = isDraft && !form.failure ? 'keptAsDraft' : 'notSaved';
-  const summary = faults.length > 0 ? t(`stock.editor.${outcome}`, { count: faults.length }) : null;
+  const outcome = isDraft && !form.failure ? 'stillADraft' : 'notSaved';
+  const fields = faults.map((name) => t(`stone.fields.${name}`)).join(', ');
+  const summary = fields && t(`stock.editor.${outcome}`, { fields });
   const message = form.failure && !form.failure.fields ? form.failure.message : summary;
   const does = (action: 'saveDraft' | 'submit') => ({
     needsConnection: true,

@@ -12,14 +12,11 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view
 
 import { centred } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import type { ListingFields } from '@/domain/listing';
 
-type FieldName = keyof ListingFields;
-
-const PlacesContext = createContext(new Map<View, FieldName[]>());
+const PlacesContext = createContext(new Map<View, string[]>());
 
 /** Marks where fields stand, so that a fault in one of them can be brought into view. */
-export function FieldPlace({ names, ...view }: ViewProps & { names: FieldName[] }) {
+export function FieldPlace({ names, ...view }: ViewProps & { names: string[] }) {
   const places = use(PlacesContext);
   const ref = useRef<View>(null);
   useEffect(() => {
@@ -32,7 +29,7 @@ export function FieldPlace({ names, ...view }: ViewProps & { names: FieldName[] 
 }
 
 interface FormScrollerProps {
-  faults: FieldName[];
+  faults: string[];
   /** Each rise scrolls to the topmost fault. */
   attempts: number;
   /** While a save is under way, when a change would come too late for it. */
@@ -41,7 +38,7 @@ interface FormScrollerProps {
 }
 
 export function FormScroller({ faults, attempts, frozen, children }: FormScrollerProps) {
-  const [places] = useState(() => new Map<View, FieldName[]>());
+  const [places] = useState(() => new Map<View, string[]>());
   const scroller = useRef<KeyboardAwareScrollView>(null);
   const content = useRef<View>(null);
 

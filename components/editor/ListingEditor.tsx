@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StatusBadge } from '@/components/stock/ListingStatus';
 import { StoneFace } from '@/components/stone/StoneCard';
-import { Column, IconButton, Row, Screen, Text, useConfirm } from '@/components/ui';
+import { centred, Column, IconButton, Row, Screen, Text, useConfirm } from '@/components/ui';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import type { Listing, ListingFields } from '@/domain/listing';
 import { useIsWide } from '@/hooks/useTheme';
@@ -12,10 +12,10 @@ import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { EditorFooter } from './EditorFooter';
 import { FormScroller } from './FormScroller';
+import { IdentityCard } from './IdentityCard';
 import { PhotosCard } from './PhotosCard';
 import { PriceCard } from './PriceCard';
 import { OriginCard, ReportCard } from './ProvenanceCards';
-import { IdentityCard, SizeCard } from './StoneCards';
 import { useListingEditor } from './useListingEditor';
 
 interface ListingEditorProps {
@@ -35,7 +35,7 @@ export function ListingEditor({ title, start, listing }: ListingEditorProps) {
 
   async function deleteDraft() {
     const agreed = await confirm({
-      title: t('stock.delete.title'),
+      title: t('stock.delete.title', { count: 1 }),
       message: t('stock.delete.message'),
       confirmLabel: t('stock.delete.action'),
       destructive: true,
@@ -81,12 +81,11 @@ export function ListingEditor({ title, start, listing }: ListingEditorProps) {
       }
       footer={<EditorFooter editor={editor} />}
     >
-      <Row gap={0} align="stretch" style={styles.fill}>
+      <Row gap={0} align="stretch" style={[styles.fill, centred('wide')]}>
         <View style={isWide ? styles.form : styles.fill}>
           <FormScroller faults={editor.faults} attempts={editor.attempts} frozen={!!busy}>
             <PhotosCard editor={editor} />
             <IdentityCard editor={editor} />
-            <SizeCard editor={editor} />
             <OriginCard editor={editor} countries={countries} />
             <ReportCard editor={editor} />
             <PriceCard editor={editor} countries={countries} />

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RemoveButton } from '@/components/photos/RemoveButton';
 import { ProgressBar } from '@/components/stock/ProgressBar';
@@ -17,9 +17,17 @@ interface PhotoTileProps {
   isCover?: boolean;
   uploads: PhotoUploads;
   onRemove(): void;
+  onMakeCover?(): void;
 }
 
-export function PhotoTile({ picture, name, isCover, uploads, onRemove }: PhotoTileProps) {
+export function PhotoTile({
+  picture,
+  name,
+  isCover,
+  uploads,
+  onRemove,
+  onMakeCover,
+}: PhotoTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const upload = uploads.byKey[picture];
@@ -30,6 +38,13 @@ export function PhotoTile({ picture, name, isCover, uploads, onRemove }: PhotoTi
           <Image source={upload.photo.uri} accessibilityLabel={name} style={styles.picture} />
         ) : (
           <RemoteImage fileUrl={picture} size="card" label={name} style={styles.picture} />
+        )}
+        {onMakeCover && !isCover && (
+          <Touchable
+            aria-label={t('stock.photos.makeCover', { name })}
+            onPress={onMakeCover}
+            style={StyleSheet.absoluteFill}
+          />
         )}
         {isCover && (
           <Badge solid tone="brand" label={t('stock.photos.cover')} style={styles.cover} />

@@ -49,6 +49,7 @@ export function PhotosCard({ editor: { form, uploads, errorOf } }: { editor: Edi
       <View key={picture} style={[styles.tile, { width: `${100 / columns}%` }]}>
         <PhotoTile
           isCover={index === 0}
+          onMakeCover={() => reorder(index, 0)}
           onRemove={() => onChange(photos.filter((other) => other !== picture))}
           {...{ picture, name, uploads }}
         />
@@ -65,7 +66,12 @@ export function PhotosCard({ editor: { form, uploads, errorOf } }: { editor: Edi
   return (
     <FieldPlace names={['photos']}>
       <FormCard icon="images" title={t('stone.fields.photos')} note={`${photos.length}/${max}`}>
-        <Field hideLabel label={t('stone.fields.photos')} error={error}>
+        <Field
+          hideLabel
+          label={t('stone.fields.photos')}
+          hint={photos.length > 1 ? t('stock.photos.coverHint') : null}
+          error={error}
+        >
           {photos.length === 0 ? (
             <PhotoDropBox
               title={t('stock.photos.add')}

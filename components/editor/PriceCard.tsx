@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CurrencyField } from '@/components/finder/form/MoneyFields';
 import { OptionField, SwitchRow, Text, TextField } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { CURRENCIES } from '@/domain/money';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Option } from '@/hooks/useVocabulary';
 
 import { FieldRow, FormCard } from './FormCard';
 import type { Editor } from './useListingEditor';
-
-const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({ value, label: value }));
 
 export function PriceCard({ editor, countries }: { editor: Editor; countries: Option[] }) {
   const { t } = useTranslation();
@@ -24,11 +22,7 @@ export function PriceCard({ editor, countries }: { editor: Editor; countries: Op
           options={countries}
           {...form.field('market')}
         />
-        <OptionField
-          label={t('stone.fields.currency')}
-          options={CURRENCY_OPTIONS}
-          {...form.field('currency')}
-        />
+        <CurrencyField {...form.field('currency')} />
       </FieldRow>
       <PriceFields editor={editor} />
       <SwitchRow

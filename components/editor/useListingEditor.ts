@@ -107,7 +107,7 @@ export function useListingEditor(start: ListingFields, listing?: Listing) {
     deleteDraft: () =>
       form.attempt(async () => {
         await deleteDraft(id).unwrap();
-        leave(t('stock.delete.done'), null);
+        leave(t('stock.delete.done', { count: 1 }), null);
       }),
   };
 

@@ -9,13 +9,16 @@ import { withSpecies } from './editorValues';
 import { FieldRow, FormCard } from './FormCard';
 import type { Editor } from './useListingEditor';
 
+const SIDES = ['lengthMm', 'widthMm', 'depthMm'] as const;
+
 // An imported stone may hold a grade from another scale, which must stay in sight.
 const andHeld = <Key,>(keys: readonly Key[], held: Key | null) =>
   held && !keys.includes(held) ? [held, ...keys] : keys;
 
-export function IdentityCard({ editor: { form } }: { editor: Editor }) {
+export function IdentityCard({ editor: { form, preview } }: { editor: Editor }) {
   const { t } = useTranslation();
   const { options } = useVocabulary();
+  const lot = useStoneText().lot(preview);
   const { species, variety, colour, clarity } = form.values;
   const chosen = species ? [species] : [];
   const varieties = andHeld(varietiesOf(chosen), variety);
@@ -34,6 +37,25 @@ export function IdentityCard({ editor: { form } }: { editor: Editor }) {
           {...form.field('shape')}
         />
       </FieldRow>
+      <FieldRow names={['carat', 'pieces']} least={110}>
+        <TextField
+          label={t('stone.fields.carat')}
+          suffix={t('common.caratUnit')}
+          inputMode="decimal"
+          {...form.field('carat')}
+        />
+        <TextField
+          label={t('stone.fields.pieces')}
+          placeholder="1"
+          inputMode="numeric"
+          {...form.field('pieces')}
+        />
+      </FieldRow>
+      {!!lot && (
+        <Text variant="caption" colour="secondary">
+          {t('stock.editor.lotHint', { lot })}
+        </Text>
+      )}
       <FieldRow names={['colour', 'clarity']}>
         <SelectField
           label={t('stone.fields.colour')}
@@ -57,41 +79,6 @@ export function IdentityCard({ editor: { form } }: { editor: Editor }) {
           />
         </FieldRow>
       )}
-      <SwitchRow
-        label={t('stone.fields.labGrown')}
-        hint={t('stock.editor.labGrownHint')}
-        {...form.field('labGrown')}
-      />
-    </FormCard>
-  );
-}
-
-const SIDES = ['lengthMm', 'widthMm', 'depthMm'] as const;
-
-export function SizeCard({ editor: { form, preview } }: { editor: Editor }) {
-  const { t } = useTranslation();
-  const lot = useStoneText().lot(preview);
-  return (
-    <FormCard icon="resize" title={t('stock.editor.size')}>
-      <FieldRow names={['carat', 'pieces']} least={110}>
-        <TextField
-          label={t('stone.fields.carat')}
-          suffix={t('common.caratUnit')}
-          inputMode="decimal"
-          {...form.field('carat')}
-        />
-        <TextField
-          label={t('stone.fields.pieces')}
-          placeholder="1"
-          inputMode="numeric"
-          {...form.field('pieces')}
-        />
-      </FieldRow>
-      {!!lot && (
-        <Text variant="caption" colour="secondary">
-          {t('stock.editor.lotHint', { lot })}
-        </Text>
-      )}
       <FieldRow names={[...SIDES]} least={90}>
         {SIDES.map((side) => (
           <TextField
@@ -103,6 +90,11 @@ export function SizeCard({ editor: { form, preview } }: { editor: Editor }) {
           />
         ))}
       </FieldRow>
+      <SwitchRow
+        label={t('stone.fields.labGrown')}
+        hint={t('stock.editor.labGrownHint')}
+        {...form.field('labGrown')}
+      />
     </FormCard>
   );
 }
