@@ -1,5 +1,5 @@
 import {
-  MOVES_PER_CALL,
+  IDS_PER_CALL,
   type Listing,
   type ListingChanges,
   type ListingStatus,
@@ -11,6 +11,7 @@ import {
 import type { Page } from '@/domain/wire';
 
 import { api, BY_CURSOR, type Cursor } from '../client';
+import type { Failure } from '../failure';
 
 /** What goes stale when a seller's stock changes. */
 export const STOCK_TAGS = ['Stock', 'Listing', 'Search', 'Analytics', 'Incoming'] as const;
@@ -20,13 +21,27 @@ export interface StockQuery {
   q?: string;
 }
 
-interface StockMove {
-  to: MoveTarget;
+interface Selection {
   ids: string[];
   onProgress?(done: number): void;
 }
 
 const pathOf = (id: string) => `/listings/${encodeURIComponent(id)}`;
+
+/** Sends a selection of any size, stopping at the first call that fails. */
+async function inBatches<Reply>(
+  { ids, onProgress }: Selection,
+  send: (batch: string[]) => Promise<{ data?: unknown; error?: Failure }>,
+): Promise<{ replies: Reply[]; error?: Failure }> {
+  const replies: Reply[] = [];
+  for (let done = 0; done < ids.length; done += IDS_PER_CALL) {
+    onProgress?.(done);
+    const { data, error } = await send(ids.slice(done, done + IDS_PER_CALL));
+    if (error) return { replies, error };
+    replies.push(data as Reply);
+  }
+  return { replies };
+}
 
 export const listingsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -75,19 +90,25 @@ const stockChangesApi = listingsApi.injectEndpoints({
       query: (id) => ({ method: 'DELETE', path: pathOf(id) }),
       invalidatesTags: ['Stock'],
     }),
-    moveStock: build.mutation<MoveOutcome, StockMove>({
-      async queryFn({ to, ids, onProgress }, _api, _options, send) {
-        const outcome: MoveOutcome = { movedIds: [], unmoved: [] };
-        for (let done = 0; done < ids.length; done += MOVES_PER_CALL) {
-          onProgress?.(done);
-          const body = { to, ids: ids.slice(done, done + MOVES_PER_CALL) };
-          const { data, error } = await send({ method: 'POST', path: '/listings/moves', body });
-          if (error) return { error };
-          const { movedIds, unmoved } = data as MoveOutcome;
-          outcome.movedIds.push(...movedIds);
-          outcome.unmoved.push(...unmoved);
-        }
-        return { data: outcome };
+    /** Gives how many were deleted. */
+    deleteDrafts: build.mutation<number, Selection>({
+      async queryFn(selection, _api, _options, send) {
+        const { replies, error } = await inBatches<{ deletedIds: string[] }>(
+          selection,
+          async (ids) => send({ method: 'POST', path: '/listings/deletions', body: { ids } }),
+        );
+        return error ? { error } : { data: replies.flatMap((reply) => reply.deletedIds).length };
+      },
+      invalidatesTags: ['Stock'],
+    }),
+    moveStock: build.mutation<MoveOutcome, Selection & { to: MoveTarget }>({
+      async queryFn({ to, ...selection }, _api, _options, send) {
+        const { replies, error } = await inBatches<MoveOutcome>(selection, async (ids) =>
+          send({ method: 'POST', path: '/listings/moves', body: { to, ids } }),
+        );
+        const movedIds = replies.flatMap((reply) => reply.movedIds);
+        const unmoved = replies.flatMap((reply) => reply.unmoved);
+        return error ? { error } : { data: { movedIds, unmoved } };
       },
       // A long list is fetched again page by page, so the moved rows leave it without waiting.
       async onQueryStarted({ to }, { dispatch, getState, queryFulfilled }) {
@@ -119,5 +140,6 @@ export const {
   useStockIdsMutation,
   useSaveListingMutation,
   useDeleteDraftMutation,
+  useDeleteDraftsMutation,
   useMoveStockMutation,
 } = stockChangesApi;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,13 +13,16 @@ interface MoveButtonsProps extends Pick<ButtonProps, 'disabled'> {
   busy?: MoveTarget;
   /** Words alone, for a row of a long list. */
   quiet?: boolean;
+  /** Other buttons, to stand before them. */
+  children?: ReactNode;
 }
 
 /** A button for each move that the lifecycle allows. */
-export function MoveButtons({ from, onMove, busy, quiet, disabled }: MoveButtonsProps) {
+export function MoveButtons({ from, onMove, busy, quiet, disabled, children }: MoveButtonsProps) {
   const { t } = useTranslation();
   return (
     <Row wrap gap={quiet ? SPACE.between : SPACE.small} style={quiet ? styles.quiet : styles.row}>
+      {children}
       {listingMoves(from).map((to) => {
         const offers = to === 'active';
         return (

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useStockIdsMutation, type StockQuery } from '@/api/endpoints/listings';
+import {
+  useDeleteDraftsMutation,
+  useStockIdsMutation,
+  type StockQuery,
+} from '@/api/endpoints/listings';
 import { asFailure } from '@/api/failure';
 import { Button, Row, Text, useConfirm } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 import type { MoveTarget } from '@/domain/listing';
 import { toast } from '@/utils/toast';
 
@@ -23,7 +27,9 @@ export function SelectionBar({ selection, shown, total, move, moving }: Selectio
   const { t } = useTranslation();
   const { confirm, confirmSheet } = useConfirm();
   const [fetchIds, { isLoading: isSelectingAll }] = useStockIdsMutation();
-  const count = selection.ids?.size ?? 0;
+  const [deleteDrafts, { isLoading: isDeleting }] = useDeleteDraftsMutation();
+  const ids = [...(selection.ids ?? [])];
+  const count = ids.length;
 
   async function selectAll() {
     const { data, error } = await fetchIds(shown);
@@ -38,7 +44,21 @@ export function SelectionBar({ selection, shown, total, move, moving }: Selectio
       confirmLabel: t(`stock.moves.${to}`),
     };
     if (count > 1 && !(await confirm(question))) return;
-    if (await move(to, [...(selection.ids ?? [])])) selection.stop();
+    if (await move(to, ids)) selection.stop();
+  }
+
+  async function deleteSelected() {
+    const agreed = await confirm({
+      title: t('stock.delete.title', { count }),
+      message: t('stock.delete.message'),
+      confirmLabel: t('stock.delete.action'),
+      destructive: true,
+    });
+    if (!agreed) return;
+    const { data, error } = await deleteDrafts({ ids });
+    if (error) return toast(asFailure(error).message, 'error');
+    toast(t('stock.delete.done', { count: data }));
+    selection.stop();
   }
 
   return (
@@ -63,15 +83,30 @@ export function SelectionBar({ selection, shown, total, move, moving }: Selectio
       <MoveButtons
         from={{ status: shown.status, pausedReason: null }}
         busy={moving?.to}
-        disabled={count === 0}
+        disabled={count === 0 || isDeleting}
         onMove={moveSelected}
-      />
+      >
+        {shown.status === 'draft' && (
+          <Button
+            compact
+            needsConnection
+            variant="tinted"
+            tone="danger"
+            label={t('stock.delete.action')}
+            busy={isDeleting}
+            disabled={count === 0 || !!moving}
+            onPress={deleteSelected}
+            style={styles.delete}
+          />
+        )}
+      </MoveButtons>
       {confirmSheet}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: 44, marginTop: -SPACE.small, marginBottom: -SPACE.tight },
+  summary: { minHeight: TOUCH_TARGET, marginTop: -SPACE.small, marginBottom: -SPACE.tight },
   count: { flexGrow: 1 },
+  delete: { minWidth: '36%' },
 });

@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/theme';
 import type { Listing, MoveTarget } from '@/domain/listing';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/hooks/useStoneText';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { StatusNote } from './ListingStatus';
@@ -34,6 +34,7 @@ export const StockRow = memo(function StockRow({
 }: StockRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isWide = useIsWide();
   const format = useFormat();
   const { term } = useVocabulary();
   const { id, status, stockNumber, certLab, updatedAt } = listing;
@@ -43,13 +44,13 @@ export const StockRow = memo(function StockRow({
   const open = status === 'draft' && !readOnly ? edit : () => router.push(`/stone/${id}`);
 
   return (
-    <Card style={[styles.card, selected && styles.selected]}>
+    <Card style={[styles.card, isWide && styles.wideCard, selected && styles.selected]}>
       <Touchable
         role={selecting ? 'checkbox' : 'link'}
         aria-checked={selected}
         onPress={selecting ? toggle : open}
         onLongPress={readOnly ? undefined : toggle}
-        style={styles.stone}
+        style={[styles.stone, isWide && styles.wideStone]}
       >
         <StoneRow
           stone={listing}
@@ -71,7 +72,7 @@ export const StockRow = memo(function StockRow({
         </StoneRow>
       </Touchable>
       {!selecting && !readOnly && (
-        <Row gap={0} style={styles.actions}>
+        <Row gap={0} style={isWide ? styles.wideActions : styles.actions}>
           <MoveButtons quiet from={listing} busy={busy} onMove={(to) => onMove(to, [id])} />
           {status !== 'draft' && (
             <IconButton
@@ -99,6 +100,9 @@ const useStyles = themedStyles((colours) => ({
   card: { gap: 0, padding: 0, borderWidth: 1, borderColor: colours.card },
   selected: { borderColor: colours.brand, backgroundColor: colours.brandTint },
   stone: { padding: SPACE.between },
+  wideCard: { flexDirection: 'row' },
+  wideStone: { flex: 1 },
+  wideActions: { width: 360, paddingRight: SPACE.small },
   actions: {
     paddingLeft: SPACE.small,
     paddingRight: 2,

@@ -65,6 +65,7 @@ function Stock({ lapsed }: { lapsed: boolean }) {
       title={t('stock.title')}
       back="/seller"
       scroll={false}
+      width="wide"
       actions={
         !lapsed && (
           <>
@@ -132,6 +133,7 @@ function Stock({ lapsed }: { lapsed: boolean }) {
       <PagedList
         key={`${status} ${q}`}
         query={stock}
+        width="wide"
         windowSize={7}
         ListHeaderComponent={
           lapsed ? (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMoveStockMutation } from '@/api/endpoints/listings';
 import { asFailure } from '@/api/failure';
 import { Sheet, Text } from '@/components/ui';
-import { MOVES_PER_CALL, type MoveOutcome, type MoveTarget } from '@/domain/listing';
+import { IDS_PER_CALL, type MoveOutcome, type MoveTarget } from '@/domain/listing';
 import { toast } from '@/utils/toast';
 
 import { ProgressBar } from './ProgressBar';
@@ -20,7 +20,7 @@ export function useStockMove() {
   /** Resolves to null if the call failed. Sending the same move again is harmless. */
   const move = useCallback(
     async (to: MoveTarget, ids: string[]): Promise<MoveOutcome | null> => {
-      if (ids.length > MOVES_PER_CALL) setProgress({ done: 0, total: ids.length });
+      if (ids.length > IDS_PER_CALL) setProgress({ done: 0, total: ids.length });
       const onProgress = (done: number) => setProgress((shown) => shown && { ...shown, done });
       const { data, error } = await moveStock({ to, ids, onProgress });
       setProgress(undefined);

@@ -4,18 +4,18 @@ import type { RefusalBody } from '../wire';
 import { MOVE_TARGETS } from './lifecycle';
 import { LISTING_STATUSES, type Listing, type ListingStatus } from './types';
 
-/** The most listings that one call moves. The app sends a larger selection in several. */
-export const MOVES_PER_CALL = 1000;
+/** The most listings that one call moves or deletes. The app sends a larger selection in several. */
+export const IDS_PER_CALL = 1000;
 
 export const stockQuerySchema = object({
   status: keyOf(LISTING_STATUSES).nullable(),
   q: text(LIMITS.searchLength).default(''),
 });
 
-export const stockMoveSchema = object({
-  to: keyOf(MOVE_TARGETS).required(),
-  ids: array(uuid().required()).min(1).max(MOVES_PER_CALL).required(),
+export const selectionSchema = object({
+  ids: array(uuid().required()).min(1).max(IDS_PER_CALL).required(),
 });
+export const stockMoveSchema = selectionSchema.shape({ to: keyOf(MOVE_TARGETS).required() });
 
 export type StockCounts = Record<ListingStatus, number>;
 

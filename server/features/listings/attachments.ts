@@ -9,7 +9,7 @@ import { listings } from './tables';
 type Pictures = Pick<ListingFields, 'photos' | 'certImageUrl'>;
 
 const certificatesOf = ({ certImageUrl }: Pictures) => (certImageUrl ? [certImageUrl] : []);
-const urlsOf = (pictures: Pictures) => [...pictures.photos, ...certificatesOf(pictures)];
+export const urlsOf = (pictures: Pictures) => [...pictures.photos, ...certificatesOf(pictures)];
 
 /** Call once the listing is written: claims its pictures and lets go of those it dropped. */
 export async function updateAttachments(
@@ -27,14 +27,17 @@ export async function updateAttachments(
   });
 
   const dropped = urlsOf(before).filter((url) => !urlsOf(after).includes(url));
-  if (dropped.length === 0) return;
-  // Another of the seller's listings may show the same picture.
+  await releasePictures(tx, ownerId, dropped);
+}
+
+/** Leaves pictures to the sweep, unless another of the seller's listings shows them too. */
+export async function releasePictures(tx: Context, ownerId: string, urls: string[]): Promise<void> {
+  if (urls.length === 0) return;
   const { rows } = await tx.db.execute<{ url: string }>(sql`
-    select url from unnest(${sql.param(dropped)}::text[]) as url
-    where not exists (
-      select from ${listings}
-      where ${listings.sellerId} = ${ownerId}
-        and (url = any(${listings.photos}) or url = ${listings.certImageUrl}))`);
+    select unnest(${sql.param(urls)}::text[]) as url
+    except
+    select unnest(${listings.photos} || ${listings.certImageUrl})
+    from ${listings} where ${listings.sellerId} = ${ownerId}`);
   await detachUploads(
     tx,
     rows.map(({ url }) => url),

@@ -1,18 +1,19 @@
 import { and, eq, ne, or } from 'drizzle-orm';
 
-import { stockMoveSchema, type Listing } from '@/domain/listing';
+import { selectionSchema, stockMoveSchema, type Listing } from '@/domain/listing';
 import type { Page } from '@/domain/wire';
 import type { Context } from '@/server/platform/context';
 import type { Feature } from '@/server/platform/feature';
 import { found, parse } from '@/server/platform/refusal';
 import { route } from '@/server/platform/route';
 
+import { deleteDraft, deleteDrafts } from './deleting';
 import { moveStock } from './moving';
 import { onSale, presentListing, selectListings } from './reading';
 import { readSellerCompany } from './sellerCompany';
 import { similarStones } from './similar';
 import { listings } from './tables';
-import { changeListing, deleteDraft, saveListing } from './writing';
+import { changeListing, saveListing } from './writing';
 
 async function readListing(ctx: Context, viewerId: string, id: string): Promise<Listing> {
   const visible = or(onSale(ctx), eq(listings.sellerId, viewerId));
@@ -43,6 +44,9 @@ export const stock: Feature = {
     route('POST', '/listings/moves', 'seller', async ({ ctx, caller, body, language }) =>
       moveStock(ctx, caller.id, parse(stockMoveSchema, body), language),
     ),
+    route('POST', '/listings/deletions', 'seller', async ({ ctx, caller, body }) => ({
+      deletedIds: await deleteDrafts(ctx, caller.id, parse(selectionSchema, body).ids),
+    })),
     route('POST', '/listings/:id', 'seller', async ({ ctx, caller, params, body }) => {
       await saveListing(ctx, caller.id, params.id, body);
       return readListing(ctx, caller.id, params.id);

@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import { and, eq, inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 
 import type { Language } from '@/domain/language';
 import { fieldsOf, publishSchema, type MoveOutcome, type MoveTarget } from '@/domain/listing';
@@ -11,7 +11,7 @@ import { invalid, notFound, type Refusal } from '@/server/platform/refusal';
 
 import { columnsAfterMove, refusalOfMove } from './lifecycle';
 import { listings, type ListingRow } from './tables';
-import { listingsOffered } from './writing';
+import { listingsOffered, lockOwnListings } from './writing';
 
 const CHECKS_PER_TURN = 25;
 
@@ -32,13 +32,7 @@ export function moveStock(
   language: Language,
 ): Promise<MoveOutcome> {
   return transaction(ctx, async (tx) => {
-    const rows = await tx.db
-      .select()
-      .from(listings)
-      .where(and(inArray(listings.id, ids), eq(listings.sellerId, sellerId)))
-      // One order of locking, so that two overlapping selections cannot deadlock.
-      .orderBy(listings.id)
-      .for('no key update');
+    const rows = await lockOwnListings(tx, sellerId, ids);
     const rowsById = new Map(rows.map((row) => [row.id, row]));
 
     const outcome: MoveOutcome = { movedIds: [], unmoved: [] };

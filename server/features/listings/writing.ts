@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import {
   BLANK_LISTING,
@@ -11,7 +11,7 @@ import { keyOf, object, problem } from '@/domain/validation';
 import type { Context } from '@/server/platform/context';
 import { brokenConstraint, transaction } from '@/server/platform/database';
 import { defineQueue } from '@/server/platform/jobs';
-import { found, invalid, parse, Refusal } from '@/server/platform/refusal';
+import { found, invalid, parse } from '@/server/platform/refusal';
 
 import { updateAttachments } from './attachments';
 import { columnsAfterMove, refusalOfMove } from './lifecycle';
@@ -22,9 +22,18 @@ export const listingsOffered = defineQueue<{ listingIds: string[] }>('listings-o
 
 const statusSchema = object({ status: keyOf(LISTING_STATUSES) });
 
-async function lockOwnListing(tx: Context, sellerId: string, id: string): Promise<ListingRow> {
-  const own = and(eq(listings.id, id), eq(listings.sellerId, sellerId));
-  return found(await tx.db.select().from(listings).where(own).for('no key update'));
+/** Always in one order, so that two overlapping selections cannot deadlock. */
+export function lockOwnListings(
+  tx: Context,
+  sellerId: string,
+  ids: string[],
+): Promise<ListingRow[]> {
+  return tx.db
+    .select()
+    .from(listings)
+    .where(and(inArray(listings.id, ids), eq(listings.sellerId, sellerId)))
+    .orderBy(listings.id)
+    .for('no key update');
 }
 
 function explainConflict(error: unknown): never {
@@ -40,7 +49,7 @@ export function changeListing(
   changes: object,
 ): Promise<void> {
   return transaction(ctx, async (tx) => {
-    const row = await lockOwnListing(tx, sellerId, id);
+    const row = found(await lockOwnListings(tx, sellerId, [id]));
     const { status = row.status } = parse(statusSchema, changes);
     const refusal = refusalOfMove(row, status);
     if (refusal) throw refusal;
@@ -70,14 +79,5 @@ export function saveListing(
       .values({ ...BLANK_LISTING, id, sellerId, createdAt: tx.now(), updatedAt: tx.now() })
       .onConflictDoNothing();
     await changeListing(tx, sellerId, id, changes);
-  });
-}
-
-export function deleteDraft(ctx: Context, sellerId: string, id: string): Promise<void> {
-  return transaction(ctx, async (tx) => {
-    const row = await lockOwnListing(tx, sellerId, id);
-    if (row.status !== 'draft') throw new Refusal(409, 'stock.refusals.not_a_draft');
-    await tx.db.delete(listings).where(eq(listings.id, id));
-    await updateAttachments(tx, sellerId, row, BLANK_LISTING);
   });
 }

@@ -13,12 +13,12 @@ import { stockSearch } from './search';
 
 type StockCall = Call<'member', never>;
 
-async function wantedStock({ ctx, caller, query }: StockCall): Promise<SQL | undefined> {
+async function wantedStock({ ctx, caller, query, language }: StockCall): Promise<SQL | undefined> {
   const { status, q } = parse(stockQuerySchema, query);
   return and(
     eq(listings.sellerId, caller.id),
     status ? eq(listings.status, status) : undefined,
-    await stockSearch(ctx, q),
+    await stockSearch(ctx, q, language),
   );
 }
 
