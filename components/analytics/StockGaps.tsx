@@ -1,48 +1,64 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { Card, Chip, IconCircle, Row, Text } from '@/components/ui';
+import { WantedGem } from '@/components/finder/WantedGem';
+import { Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { StockGap } from '@/domain/analytics';
-import { useFormat } from '@/hooks/useFormat';
+import { themedStyles } from '@/hooks/useTheme';
 
 import { openWanted } from './links';
+import { Panel } from './Panel';
 import { useDemandText } from './useDemandText';
 
 /** What to buy next: the kinds of stone that buyers ask for and the seller does not list. */
 export function StockGaps({ gaps, market }: { gaps: StockGap[]; market: string }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const styles = useStyles();
   const text = useDemandText();
   if (gaps.length === 0) return null;
   return (
-    <Card style={styles.card}>
-      <Row gap={SPACE.between}>
-        <IconCircle name="trending-up" />
-        <View style={styles.words}>
-          <Text variant="row" weight="bold" role="heading" aria-level={2}>
-            {t('analytics.demand.gaps.title')}
-          </Text>
-          <Text variant="caption" colour="secondary">
-            {t('analytics.demand.gaps.help')}
-          </Text>
-        </View>
-      </Row>
-      <Row wrap gap={6}>
-        {gaps.map(({ requirements, ...kind }) => (
-          <Chip
-            key={text.kind(kind)}
-            label={text.kind(kind)}
-            note={format.number(requirements)}
-            onPress={() => openWanted({ ...kind, market, only: 'unmatched' })}
-          />
+    <Panel title={t('analytics.demand.gaps.title')} help={t('analytics.demand.gaps.help')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.rail}
+        contentContainerStyle={styles.gaps}
+      >
+        {gaps.map(({ species, band, labGrown, requirements }) => (
+          <Touchable
+            key={[species, band, labGrown].join()}
+            onPress={() => openWanted({ species, band, labGrown, market, only: 'unmatched' })}
+            style={styles.gap}
+          >
+            <Row>
+              <WantedGem wanted={{ species, varieties: [], colours: [], shapes: [] }} size={36} />
+              <View>
+                <Text variant="label">{text.kind({ species, labGrown })}</Text>
+                <Text variant="caption" colour="secondary">
+                  {text.kind({ band })}
+                </Text>
+              </View>
+            </Row>
+            <Text variant="caption" weight="semibold" colour="brand">
+              {t('analytics.demand.gaps.count', { count: requirements })}
+            </Text>
+          </Touchable>
         ))}
-      </Row>
-    </Card>
+      </ScrollView>
+    </Panel>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: SPACE.small, paddingVertical: SPACE.between, borderRadius: RADIUS.feature },
-  words: { flex: 1 },
-});
+const useStyles = themedStyles((colours) => ({
+  rail: { marginTop: SPACE.tight, marginHorizontal: -SPACE.gutter },
+  gaps: { flexGrow: 1, gap: SPACE.small, paddingHorizontal: SPACE.gutter },
+  gap: {
+    flexGrow: 1,
+    gap: 6,
+    padding: 10,
+    borderWidth: 1,
+    borderColor: colours.border,
+    borderRadius: RADIUS.card,
+  },
+}));

@@ -20,7 +20,6 @@ export function useDemandText() {
   }
 
   return {
-    band,
     /** "Spinel · 2–2.99 ct" */
     kind: (kind: WantedQuery) =>
       dotted(

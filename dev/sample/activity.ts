@@ -18,12 +18,15 @@ import { seededRandom, type Random } from '../random';
 import { AUDIENCE, ENQUIRIES } from './audience';
 import { COMPANIES } from './companies';
 import { SAMPLE_LOGINS, type SampleLogin } from './logins';
+import { topUpRequirements } from './requirements';
 import type { Timeline } from './timeline';
 
 const HISTORY_DAYS = 180;
 /** From Sunday. The trade keeps office hours. */
 const WEEKDAY_PACE = [0.5, 0.9, 1, 1, 0.9, 0.8, 0.55];
-const CHANCES = { save: 0.07, enquiry: 0.015 };
+const CHANCES = { save: 0.07, enquiry: 0.018 };
+/** In a new sample, the threads of these last days are the written conversations. */
+const SCRIPTED_DAYS = 5;
 const ROWS_PER_INSERT = 2000;
 const SAVED_BY_BUYER = 6;
 
@@ -97,8 +100,9 @@ async function fillShortlist(ctx: Context): Promise<void> {
   for (const { id } of stones) await saveStone(ctx, buyer, id);
 }
 
-/** Gives the sample seller views, saves and threads, from the last invented view up to now. */
+/** Carries the sample seller's matches, views, saves and threads on from where they stopped. */
 export async function topUpActivity(timeline: Timeline): Promise<void> {
+  await topUpRequirements(timeline);
   const ctx = timeline.daysAgo(0);
   const now = ctx.now().getTime();
   const sellerId = (await sampleMember(ctx, 'seller'))?.id;
@@ -133,10 +137,11 @@ export async function topUpActivity(timeline: Timeline): Promise<void> {
     .where(and(inArray(profiles.companyName, extras), notBlocked(sellerId, profiles.id)))
     .orderBy(profiles.companyName);
   for (const { listingId, at } of views) {
-    if (buyers.length === 0 || !random.chance(CHANCES.enquiry)) continue;
-    const then = timeline.daysAgo((now - at.getTime()) / millisecondsInDay);
+    const daysAgo = (now - at.getTime()) / millisecondsInDay;
+    const isScripted = !latest && daysAgo < SCRIPTED_DAYS;
+    if (isScripted || buyers.length === 0 || !random.chance(CHANCES.enquiry)) continue;
     await enquire(
-      then,
+      timeline.daysAgo(daysAgo),
       { buyerId: random.pick(buyers).id, sellerId, listingId },
       random.pick(ENQUIRIES),
     );
