@@ -1,4 +1,4 @@
-import { and, count, max } from 'drizzle-orm';
+import { count, max } from 'drizzle-orm';
 
 import { SMALLEST_VIEWER_GROUP, type Audience, type ViewerGroups } from '@/domain/analytics';
 import { COMPANY_TYPES } from '@/domain/member';
@@ -6,7 +6,7 @@ import { COUNTRIES } from '@/domain/vocabulary';
 import { events } from '@/server/features/activity/tables';
 import type { Context } from '@/server/platform/context';
 
-import { countsAs, sellerEvents } from './counting';
+import { sellerEvents } from './counting';
 import type { Period } from './period';
 
 const viewersIn = (groups: { viewers: number }[]) =>
@@ -38,7 +38,7 @@ export async function readAudience(
       companyType: max(events.actorCompanyType).as('company_type'),
     })
     .from(events)
-    .where(and(sellerEvents(sellerId, period), countsAs('views')))
+    .where(sellerEvents(sellerId, period, ['views']))
     .groupBy(events.actorId)
     .as('viewers');
   const rows = await ctx.db

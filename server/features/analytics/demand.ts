@@ -12,7 +12,7 @@ import { periodOf } from './period';
 import { fromMarket, isWanted, type Seller } from './wanted';
 
 const BANDS = CARAT_BANDS.map(({ key }) => key);
-const MOST_GAPS = 10;
+const MOST_GAPS = 6;
 
 /** How many requirements there are of each kind. Each counts in every band that it overlaps. */
 async function tallyRequirements(ctx: Context, which: SQL | undefined) {

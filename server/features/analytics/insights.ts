@@ -19,7 +19,7 @@ export function concerns(ctx: Context, sellerId: string, insight: StoneInsight):
       .from(events)
       .where(and(happenings, isNotNull(events.listingId)))
       .groupBy(events.listingId);
-  const viewed = () => stonesWith(and(sellerEvents(sellerId, recently), countsAs('views')));
+  const viewed = () => stonesWith(sellerEvents(sellerId, recently, ['views']));
   const askedAbout = () => stonesWith(and(eq(events.sellerId, sellerId), countsAs('threads')));
 
   const rules = {

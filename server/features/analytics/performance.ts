@@ -1,12 +1,12 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
-import { NO_FIGURES, type Performance, type PeriodFigures, type Scope } from '@/domain/analytics';
+import type { Metric, Performance, PeriodFigures, Scope } from '@/domain/analytics';
 import { events } from '@/server/features/activity/tables';
 import { listings } from '@/server/features/listings/tables';
 import type { Context } from '@/server/platform/context';
 import { found } from '@/server/platform/refusal';
 
-import { during, figureColumns, sumFigures } from './counting';
+import { countsAs, forEachMetric, sumFigures } from './counting';
 import { periodOf } from './period';
 
 export const ownListing = (sellerId: string, listingId: string) =>
@@ -27,16 +27,14 @@ export async function readPerformance(
   sellerId: string,
   { days, listingId }: Scope,
 ): Promise<Performance> {
-  const bothPeriods = periodOf(ctx, days * 2);
-  const rows = await ctx.db
-    .select({ day: events.day, figures: figureColumns })
-    .from(events)
-    .where(and(await eventsOf(ctx, sellerId, listingId), during(bothPeriods)))
-    .groupBy(events.day);
-  const figuresOn = new Map(rows.map(({ day, figures }) => [day, figures]));
-  const points = bothPeriods.dates.map((date) => ({
-    date,
-    ...(figuresOn.get(date) ?? NO_FIGURES),
-  }));
+  const counted = await eventsOf(ctx, sellerId, listingId);
+  const date = sql<string>`period.date`;
+  // A plain count of each day and type is over twice as fast as grouping the same index entries.
+  const countOf = (metric: Metric) =>
+    ctx.db.$count(events, and(counted, countsAs(metric), eq(events.day, date)));
+  const points = await ctx.db
+    .select({ date, ...forEachMetric(countOf) })
+    .from(sql`unnest(${sql.param(periodOf(ctx, days * 2).dates)}::date[]) as period(date)`)
+    .orderBy(date);
   return { ...withTotals(points.slice(days)), previous: withTotals(points.slice(0, days)) };
 }

@@ -2,6 +2,7 @@ import { and, count, desc, eq, inArray, isNull, ne, sql, type SQL } from 'drizzl
 
 import {
   METRICS,
+  NO_FIGURES,
   rankingSchema,
   type RankedPage,
   type RankedStone,
@@ -17,7 +18,7 @@ import type { Context } from '@/server/platform/context';
 import { readPage, toPage } from '@/server/platform/paging';
 import { parse } from '@/server/platform/refusal';
 
-import { countsAs, during, figureColumns, sellerEvents, sumFigures } from './counting';
+import { countsAs, during, figureColumns, sellerEvents } from './counting';
 import { concerns } from './insights';
 import { periodOf, type Period } from './period';
 
@@ -36,7 +37,7 @@ function scoreStones(ctx: Context, sellerId: string, period: Period, sort: Ranki
   const counted = ctx.db
     .select({ listingId: events.listingId, tally: count().as('tally') })
     .from(events)
-    .where(and(sellerEvents(sellerId, period), countsAs(isOneOf(METRICS, sort) ? sort : 'views')))
+    .where(sellerEvents(sellerId, period, [isOneOf(METRICS, sort) ? sort : 'views']))
     .groupBy(events.listingId)
     .as('counted');
   const tally = sql`coalesce(${counted.tally}, 0)`;
@@ -62,21 +63,24 @@ async function describeStones(
   period: Period,
   ids: string[],
 ): Promise<RankedStone[]> {
-  const [stones, days] = await Promise.all([
+  const dayOfEachView = sql<
+    number[] | null
+  >`json_agg(${events.day} - ${period.first}::date) filter (where ${countsAs('views')})`;
+  const [stones, counted] = await Promise.all([
     listingsById(ctx, ids, sellerId),
     ctx.db
-      .select({ id: events.listingId, day: events.day, ...figureColumns })
+      .select({ id: events.listingId, totals: figureColumns, dayOfEachView })
       .from(events)
       .where(and(inArray(events.listingId, ids), during(period)))
-      .groupBy(events.listingId, events.day),
+      .groupBy(events.listingId),
   ]);
   return ids.flatMap((id) => {
     const listing = stones.get(id);
     if (!listing) return [];
-    const own = days.filter((row) => row.id === id);
-    const viewsOn = new Map(own.map(({ day, views }) => [day, views]));
-    const dailyViews = period.dates.map((date) => viewsOn.get(date) ?? 0);
-    return { listing, totals: sumFigures(own), dailyViews };
+    const own = counted.find((row) => row.id === id);
+    const dailyViews = period.dates.map(() => 0);
+    for (const day of own?.dayOfEachView ?? []) dailyViews[day] = (dailyViews[day] ?? 0) + 1;
+    return { listing, totals: own?.totals ?? NO_FIGURES, dailyViews };
   });
 }
 
@@ -102,7 +106,7 @@ export async function rankStones(
       .limit(limit + 1),
     ctx.db.$count(
       events,
-      and(sellerEvents(sellerId, period), countsAs('threads'), isNull(events.listingId)),
+      and(sellerEvents(sellerId, period, ['threads']), isNull(events.listingId)),
     ),
   ]);
   const { items: ids, nextCursor } = toPage(
