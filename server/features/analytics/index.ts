@@ -34,8 +34,8 @@ export const analytics: Feature = {
     route('GET', '/analytics/awaiting', 'seller', ({ ctx, caller }) =>
       readAwaitingOffers(ctx, caller.profile),
     ),
-    route('GET', '/analytics/listings', 'seller', ({ ctx, caller, query }) =>
-      rankStones(ctx, caller.id, query),
+    route('GET', '/analytics/listings', 'seller', ({ ctx, caller, query, language }) =>
+      rankStones(ctx, caller.id, query, language),
     ),
     route('GET', '/analytics/listings/:id', 'seller', ({ ctx, caller, params }) =>
       readStoneReport(ctx, caller.id, params.id),

@@ -8,6 +8,7 @@ import {
   type RankedStone,
   type Ranking,
 } from '@/domain/analytics';
+import type { Language } from '@/domain/language';
 import { isOneOf } from '@/domain/text';
 import { number, object, uuid } from '@/domain/validation';
 import { events } from '@/server/features/activity/tables';
@@ -88,11 +89,15 @@ export async function rankStones(
   ctx: Context,
   sellerId: string,
   query: unknown,
+  language: Language,
 ): Promise<RankedPage> {
   const { days, sort, insight, q = '' } = parse(rankingSchema, query);
   const { limit, after } = readPage(query, position);
   const period = periodOf(ctx, days);
-  const chosen = and(insight && concerns(ctx, sellerId, insight), await stockSearch(ctx, q));
+  const chosen = and(
+    insight && concerns(ctx, sellerId, insight),
+    await stockSearch(ctx, q, language),
+  );
   const scored = scoreStones(ctx, sellerId, period, sort, chosen);
   const [rows, threadsWithoutStone] = await Promise.all([
     ctx.db
