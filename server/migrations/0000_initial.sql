@@ -356,10 +356,10 @@ CREATE UNIQUE INDEX "events_one_view" ON "events" USING btree ("listing_id","act
 CREATE UNIQUE INDEX "events_one_save" ON "events" USING btree ("listing_id","actor_id") WHERE type = 'save';--> statement-breakpoint
 CREATE UNIQUE INDEX "events_one_thread" ON "events" USING btree ("thread_id") WHERE type = 'message';--> statement-breakpoint
 CREATE UNIQUE INDEX "events_one_match" ON "events" USING btree ("requirement_id","listing_id") WHERE type = 'match';--> statement-breakpoint
-CREATE INDEX "events_seller_day" ON "events" USING btree ("seller_id","day","listing_id","type");--> statement-breakpoint
+CREATE INDEX "events_seller_day" ON "events" USING btree ("seller_id","type","day");--> statement-breakpoint
+CREATE INDEX "events_seller_listing" ON "events" USING btree ("seller_id","type","day","listing_id");--> statement-breakpoint
 CREATE INDEX "events_listing_day" ON "events" USING btree ("listing_id","day","type");--> statement-breakpoint
 CREATE INDEX "events_viewers" ON "events" USING btree ("seller_id","day","actor_id","actor_country","actor_company_type") WHERE type = 'view';--> statement-breakpoint
-CREATE INDEX "events_asked_about" ON "events" USING btree ("seller_id","listing_id") WHERE type = 'message';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_time_codes_live" ON "one_time_codes" USING btree ("email","purpose");--> statement-breakpoint
 CREATE INDEX "purchases_profile" ON "purchases" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
