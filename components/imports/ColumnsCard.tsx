@@ -2,14 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Icon, OptionField, Row, RowCard, Sheet, Text } from '@/components/ui';
-import { COLUMN_FIELDS, type FileColumn, type ImportChoices } from '@/domain/imports';
+import { Banner, Button, Icon, OptionField, Row, RowCard, Sheet, Text } from '@/components/ui';
+import { COLUMN_FIELDS, PRICE_FIELDS, type FileColumn, type ImportChoices } from '@/domain/imports';
+import { isOneOf } from '@/domain/text';
 
 import { MappingRow } from './MappingRow';
 import { someOf } from './someOf';
 import { useFieldWords } from './useFieldWords';
 
 type Corrections = NonNullable<ImportChoices['columns']>;
+
+/** Few files lack these, so one of the columns that are left out probably holds them. */
+const KEY_FIELDS = [['stockNumber'], ['carat'], PRICE_FIELDS] as const;
 
 interface ColumnsCardProps {
   columns: FileColumn[];
@@ -26,6 +30,9 @@ export function ColumnsCard({ columns, corrections, onCorrect }: ColumnsCardProp
     .map((column, index) => ({ ...column, name: words.header(column, index) }))
     .filter(({ header, samples }) => header || samples.length > 0);
   const leftOut = shown.filter(({ field }) => !field).map(({ name }) => name);
+  const unfound = KEY_FIELDS.filter(
+    (fields) => leftOut.length > 0 && !columns.some(({ field }) => isOneOf(fields, field)),
+  ).map(([field]) => words.columnField(field));
   const options = COLUMN_FIELDS.map((value) => ({ value, label: words.columnField(value) }));
   const over = (earlier: Corrections, later: Corrections) => [
     ...earlier.filter(({ key }) => !later.some((one) => one.key === key)),
@@ -52,6 +59,12 @@ export function ColumnsCard({ columns, corrections, onCorrect }: ColumnsCardProp
         }
         onPress={() => setChanges([])}
       />
+      {unfound.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('imports.columns.unfound', { fields: unfound.join(', ') })}
+        />
+      )}
       {changes && (
         <Sheet
           visible

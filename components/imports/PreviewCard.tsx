@@ -2,10 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ShapeIcon } from '@/components/stone/ShapeIcon';
+import { WantedGem } from '@/components/finder/WantedGem';
 import { Badge, Card, Icon, Row, Text, type IconName } from '@/components/ui';
-import { RADIUS, SPACE, type ColourName } from '@/constants/theme';
+import { SPACE, type ColourName } from '@/constants/theme';
 import type { PreviewRow, StoneField } from '@/domain/imports';
+import { BLANK_LISTING } from '@/domain/listing';
 import { pricePerCarat } from '@/domain/money';
 import { dotted, useStoneText } from '@/hooks/useStoneText';
 import { themedStyles } from '@/hooks/useTheme';
@@ -15,7 +16,7 @@ import { useFieldWords } from './useFieldWords';
 export const changedFields = ({ before, listing }: PreviewRow) =>
   (Object.keys(before) as StoneField[]).map((field) => ({
     field,
-    isCleared: listing[field] === null || (field === 'treatment' && listing[field] === 'unknown'),
+    isCleared: field !== 'currency' && listing[field] === BLANK_LISTING[field],
   }));
 
 function Remark({
@@ -61,6 +62,8 @@ function Changes({ row }: { row: PreviewRow }) {
   });
 }
 
+const listOf = <Value,>(value: Value | null) => (value ? [value] : []);
+
 /** The stone as the row was understood, so that a dealer can hold it against their own list. */
 function Understood({ row: { line, listing, outcome } }: { row: PreviewRow }) {
   const { t } = useTranslation();
@@ -76,9 +79,14 @@ function Understood({ row: { line, listing, outcome } }: { row: PreviewRow }) {
   const report = [words.value('certLab', listing), listing.certNumber].filter(Boolean).join(' ');
   return (
     <Row gap={SPACE.between} align="flex-start">
-      <View style={styles.shape}>
-        <ShapeIcon shape={listing.shape ?? 'other'} size={28} colour="brand" />
-      </View>
+      <WantedGem
+        wanted={{
+          species: species ?? 'other',
+          varieties: listOf(listing.variety),
+          colours: listOf(listing.colour),
+          shapes: listOf(listing.shape),
+        }}
+      />
       <View style={styles.fill}>
         <Text variant="caption" colour="secondary">
           {dotted(t('imports.review.line', { line }), listing.stockNumber)}
@@ -158,14 +166,6 @@ export const PreviewCard = memo(function PreviewCard({ row }: { row: PreviewRow 
 const useStyles = themedStyles((colours) => ({
   card: { padding: SPACE.between },
   fill: { flex: 1 },
-  shape: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.card,
-    backgroundColor: colours.brandTint,
-  },
   badge: { marginTop: SPACE.tight },
   more: { gap: 6, paddingTop: SPACE.between, borderTopWidth: 1, borderTopColor: colours.border },
 }));

@@ -12,6 +12,7 @@ import type { StepProps } from './MatchStep';
 import { OutcomeTiles } from './OutcomeTiles';
 import { changedFields, PreviewCard } from './PreviewCard';
 import { someOf } from './someOf';
+import { openQuestions } from './useStockImport';
 
 const FIRST_SHOWN: RowOutcome[] = ['changed', 'new', 'faulty'];
 
@@ -52,6 +53,15 @@ export function ReviewStep({ flow, opened }: StepProps) {
       )}
       {clearing > 0 && (
         <Banner tone="warning" message={t('imports.review.clears', { count: clearing })} />
+      )}
+      {outcome === 'faulty' && openQuestions(opened).length > 0 && (
+        <Button
+          compact
+          variant="tinted"
+          icon="help-circle-outline"
+          label={t('imports.review.answer')}
+          onPress={() => flow.goTo('match')}
+        />
       )}
       {outcome === 'faulty' && rows.length > 0 && <FaultyRowsButton opened={opened} />}
     </Column>

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { ProgressBar } from '@/components/stock/ProgressBar';
-import { Button, centred, Column, IconCircle, Text } from '@/components/ui';
+import { Button, centred, Column, IconCircle, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+import { useColours } from '@/hooks/useTheme';
 
 import { ImportFrame } from './ImportFrame';
 import type { StockImport, Work } from './useStockImport';
@@ -22,15 +23,19 @@ export function WorkStep({
   onCancel,
 }: WorkStepProps) {
   const { t } = useTranslation();
+  const { brand } = useColours();
   const title = t(`imports.progress.${stage}`);
   const stagesDone = STAGES.indexOf(stage) + (total > 0 ? done / total : 0);
   return (
     <ImportFrame step={step}>
       <Column style={[styles.middle, centred('narrow')]}>
         <IconCircle name={writes ? 'diamond-outline' : 'document-text-outline'} size={72} />
-        <Text variant="section" align="center" aria-live="polite">
-          {title}
-        </Text>
+        <Row>
+          <ActivityIndicator color={brand} aria-hidden />
+          <Text variant="section" aria-live="polite" style={styles.title}>
+            {title}
+          </Text>
+        </Row>
         <ProgressBar label={title} fraction={stagesDone / (STAGES.length - (writes ? 0 : 1))} />
         <Text variant="small" colour="secondary" align="center">
           {total > 1 ? t('imports.progress.count', { done, total }) : fileName}
@@ -45,4 +50,5 @@ export function WorkStep({
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.section },
+  title: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { Image } from 'react-native';
 
 import { matchPhotos, setPhotos, stockChanged } from '@/api/endpoints/imports';
 import { uploadPhoto } from '@/api/endpoints/uploads';
-import { asFailure, type Failure } from '@/api/failure';
+import { asFailure } from '@/api/failure';
 import { IMPORT_LIMITS } from '@/domain/imports';
 import { LIMITS } from '@/domain/limits';
 import type { Listing } from '@/domain/listing';
@@ -89,23 +89,18 @@ export function usePhotoBatch() {
     setBusy(undefined);
   }
 
-  async function upload(file: PickedFile): Promise<string> {
+  /** Null for a file that is no image after all. */
+  async function upload(file: PickedFile): Promise<string | null> {
     const uri = await measured(file)
       .then(shrinkPhoto)
       .catch(() => null);
-    if (!uri) {
-      const message = t('common.labelled', {
-        label: file.name,
-        value: t('refusals.unreadable_image'),
-      });
-      throw { status: null, code: 'unreadable_image', message } satisfies Failure;
-    }
+    if (!uri) return null;
     const { fileUrl } = await dispatch(uploadPhoto(uri, 'listing'));
     uploaded.set(file, fileUrl);
     return fileUrl;
   }
 
-  /** A stone gets all its photos or none. Trying again sends only those that did not arrive. */
+  /** A stone gets its photos together. Trying again sends only those that did not arrive. */
   async function attach(group: PhotoGroup) {
     const mark = (state: PhotoGroup['state'], reason?: string) =>
       setBatch(
@@ -119,11 +114,20 @@ export function usePhotoBatch() {
       );
     mark('sending');
     try {
-      const photos = [...keptPhotos(group, mode)];
-      for (const file of filesToSend(group, mode))
-        photos.push(uploaded.get(file) ?? (await upload(file)));
-      await dispatch(setPhotos(group.listing.id, photos));
-      mark('attached');
+      const added: string[] = [];
+      let reason: string | undefined;
+      for (const file of filesToSend(group, mode)) {
+        const fileUrl = uploaded.get(file) ?? (await upload(file));
+        if (fileUrl) added.push(fileUrl);
+        else
+          reason = t('common.labelled', {
+            label: file.name,
+            value: t('refusals.unreadable_image'),
+          });
+      }
+      if (added.length === 0) return mark('failed', reason);
+      await dispatch(setPhotos(group.listing.id, [...keptPhotos(group, mode), ...added]));
+      mark('attached', reason);
     } catch (error) {
       mark('failed', asFailure(error).message);
     }
@@ -138,6 +142,8 @@ export function usePhotoBatch() {
     setBusy('sending');
     await Promise.all(unsent.map((group) => inTurn(attach, group)));
     dispatch(stockChanged());
+    const faultsFirst = (a: PhotoGroup, b: PhotoGroup) => Number(!!b.fault) - Number(!!a.fault);
+    setBatch((shown) => shown && { ...shown, groups: [...shown.groups].sort(faultsFirst) });
     setBusy(undefined);
   }
 

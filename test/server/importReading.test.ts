@@ -93,6 +93,13 @@ test('a file as people save it reads as the clean one does', async () => {
       body[0].replace('14000', '"$14,000 per ct"').replace('2.15', '2.15 cts'),
       ...body.slice(1),
     ],
+    twoLineHeaders: [header.replace('$/ct', 'Price'), ',,,,,,,,mm,,,$ per ct', ...body],
+    headingsAndSums: [header, '=====', 'RUBIES', body[0], 'OTHERS', ...body.slice(1), ',,,11.559'],
+    longHeaders: [
+      header.replace('Cts', 'Total Carat Weight (ct)').replace('Size', 'Dimensions LxWxD'),
+      ...body,
+    ],
+    exponents: [header, body[0].replace('14000', '1.40E+04'), ...body.slice(1)],
     workbook: workbookOf({ Notes: [['Call Ravi']], Stock: [['Spring list'], [], ...TABLE] }),
   };
   const clean = await stonesOf(linesOf(','));
@@ -178,7 +185,7 @@ describe('nothing that would misprice a stone is guessed', () => {
       'Weight,Total,Currency',
       '1,€900,',
       '1,$900,',
-      '1,$900,SGD',
+      '1,$900,sgd.',
       '1,€900,USD',
       '1,¥900,',
       '1,900.6,JPY',
@@ -228,6 +235,45 @@ describe('nothing that would misdescribe a stone is guessed', () => {
     expect(rows.map(({ listing }) => listing.labGrown)).toEqual([true, false, false]);
     expect(rows[2].errors).toEqual({ labGrown: 'Say whether “LG” means lab-grown.' });
     expect((await firstRow(['CVD list', 'SKU,Weight', 'A,1'])).errors).toHaveProperty('labGrown');
+  });
+
+  test('a lab-grown heading covers the rows under it, also among downloaded faults', async () => {
+    const file = ['SKU,Weight,Shape,Colour', 'A,1', 'LAB GROWN', 'B,1', 'NATURAL', 'C,,Oval'];
+    const asked = async (lines) => (await rowsOf(lines)).map(({ errors }) => 'labGrown' in errors);
+    expect(await asked(file)).toEqual([false, true, false]);
+    expect(await asked(await seller.faultyRows(file, RUBIES))).toEqual([true, false]);
+  });
+
+  test('columns that speak of the same thing are weighed together', async () => {
+    const rows = await rowsOf([
+      'Species,Variety,Weight,Colour,Treatment,Enhancement',
+      'Beryl,Emerald,1,Green,No heat,',
+      'Glass filled ruby,,1,Red,Heated,',
+      'Natural ruby,,1,Red,None,Minor oil',
+      'Natural sapphire,,1,Kashmir blue,NH,',
+      'Tourmaline,,1,Emerald green,,',
+    ]);
+    expect(
+      rows.map(({ listing, errors }) => [
+        listing.species,
+        listing.treatment,
+        listing.origin,
+        errors,
+      ]),
+    ).toEqual([
+      ['emerald', 'unknown', null, {}],
+      ['ruby', 'other', null, {}],
+      ['ruby', 'oil', null, {}],
+      ['sapphire', 'none', null, {}],
+      ['tourmaline', 'unknown', null, {}],
+    ]);
+  });
+
+  test('a fancy colour’s code is no grade, and “none” is no report number', async () => {
+    const file = ['Weight,Color,Fancy Color,Report #', '1,,Y,NONE', '1,Y,,LG5521'];
+    const rows = await rowsOf(file, { defaults: { species: 'diamond' } });
+    expect(rows.map(({ errors }) => Object.keys(errors))).toEqual([['colour'], ['labGrown']]);
+    expect(rows[0].listing.certNumber).toBeNull();
   });
 
   test('each fault names its field and its cause', async () => {
@@ -296,6 +342,7 @@ test('a file that cannot be read, or is past a limit, is refused with the cause'
     ['too_large_unpacked', oversized],
     ['too_many_rows', `SKU,Weight\n${'A,1\n'.repeat(20_001)}`],
     ['too_many_columns', `SKU,Weight${',x'.repeat(300)}\nA,1`],
+    ['too_many_columns', workbookOf({ Stock: [...TABLE, Object.assign([], { 16_000: 'stray' })] })],
     ['file_too_large', Buffer.alloc(21 * 1024 * 1024, 'a')],
   ];
   for (const [code, file] of refused)

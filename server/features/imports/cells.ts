@@ -6,6 +6,8 @@ export type Cell = string | number | boolean | Date | null;
 export interface SheetRow {
   line: number;
   cells: Cell[];
+  /** Of the part of the list that it stands in. */
+  heading?: string;
 }
 
 export interface Sheet {
@@ -39,6 +41,11 @@ export function textOf(cell: Cell | undefined): string {
 
 /** Empty, or one of the ways in which people write that there is nothing to say. */
 export const isBlank = (cell: Cell | undefined) => NOTHING.test(textOf(cell));
+
+export const filled = (cells: Cell[]) => cells.filter((cell) => !isBlank(cell));
+
+/** As a spreadsheet writes a number in a narrow or scientific column: 3.04E+00. */
+export const EXPONENT = /^\d(?:[.,]\d+)?e[+-]\d\d$/i;
 
 /** Short enough to quote in a message. */
 export function excerpt(cell: Cell | undefined): string {

@@ -27,7 +27,6 @@ function looksLike(field: ColumnField, text: string): boolean {
     case 'species':
     case 'shape':
     case 'clarity':
-    case 'treatment':
     case 'certLab':
     case 'market':
       return Boolean(readCell(field, text)?.[field]);

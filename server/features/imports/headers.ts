@@ -12,9 +12,7 @@ const HEADERS: Record<ColumnField, string> = {
     mineral, espece, pierre, 宝石, 宝石种类, 种类, ชนิด, ชนิดพลอย`,
   variety: 'variety, trade name, trade colour, variete, 品种',
   shape: 'shape, shape cut, cut shape, shape and cut, forme, 形状, 琢型, รูปทรง',
-  carat: `weight, wt, ct, ct weight, ct wt, weight ct, wt ct, size ct, ct size, total weight,
-    total wt, total ct, total ct weight, total weight ct, tcw, ctw, poids, poids ct, 重量, 克拉,
-    重量 ct, 重量 克拉, น้ำหนัก, กะรัต, น้ำหนัก กะรัต`,
+  carat: 'weight, wt, ct, tcw, ctw, poids, 重量, 克拉, น้ำหนัก, กะรัต',
   pieces:
     'pieces, piece, pcs, pc, qty, quantity, no of stones, no of pcs, no of pieces, quantite, 数量, 粒数, จำนวน',
   colour: 'colour, col, colour grade, hue, fancy colour, couleur, 颜色, สี',
@@ -22,7 +20,8 @@ const HEADERS: Record<ColumnField, string> = {
   treatment: `treatment, treatments, treatment code, treatment type, enhancement, enhancements,
     traitement, 处理, 优化处理, การปรับปรุงคุณภาพ`,
   treatmentNote: 'treatment note, treatment notes, treatment details, treatment comment',
-  origin: 'origin, country of origin, origin country, provenance, origine, 产地, แหล่งกำเนิด',
+  origin: `origin, country of origin, origin country, origin source, stone origin,
+    provenance, origine, 产地, แหล่งกำเนิด`,
   locality: 'locality, mine, deposit, gisement, 矿区',
   measurements: `measurements, measurement, meas, dimensions, dimension, dims, lxwxd, lxwxh, lxw,
     size mm, mm, mm size, mesures, 尺寸, ขนาด`,
@@ -37,7 +36,7 @@ const HEADERS: Record<ColumnField, string> = {
   totalPrice: `total, total price, price total, total amount, amount, amt, prix total, montant,
     总价, ราคารวม`,
   pricePerCarat: `price per ct, per ct, per ct price, price ct, ct price, rate per ct, ppc, p per c,
-    price p per c, rapnet price, prix per ct, prix par ct, prix au ct, 克拉单价, 克拉价, ราคาต่อกะรัต`,
+    p per ct, rapnet price, prix per ct, prix par ct, prix au ct, 克拉单价, 克拉价, ราคาต่อกะรัต`,
   price: 'price, unit price, rate, prix, 价格, 单价, ราคา',
   currency: 'currency, currency code, curr, ccy, devise, 货币, 币种, สกุลเงิน',
   priceOnRequest: 'price on request, on request, por, poa, prix sur demande',
@@ -52,12 +51,14 @@ const UNSURE_HEADERS: [string, ColumnField[]][] = [
   ['stone, type, item, product, name, description, category', ['species']],
   ['cut, taille', ['shape']],
   ['quality', ['clarity']],
-  ['heat, heating, heat treatment, oil', ['treatment']],
   ['cert, certification, report, lab report, certificat, 证书', ['certLab', 'certNumber']],
   ['depth', ['depthMm']],
   ['location, stone location', ['market']],
   ['id, code, item', ['stockNumber']],
 ];
+
+/** The columns that a download of faulty rows adds. */
+export const FAULT_HEADERS = ['Brifka line', 'Brifka fault'];
 
 const SPELLINGS: [RegExp, string][] = [
   [/#|n°|(?:number|\bnum|\bnr)\b/g, ' no '],
@@ -104,10 +105,19 @@ function priceFieldNamedBy(words: string[]): ColumnField | undefined {
   return isOneOf(PRICE_FIELDS, field) ? field : undefined;
 }
 
+/** "Total Carat Weight (cts)", in any order. A weight in grams has a word that is not here. */
+function namesWeight(words: string[]): boolean {
+  const bare = words.filter((word) => !/^(?:total|stone|gem|size|net)$/.test(word));
+  return bare.length > 0 && bare.every((word) => SURE.get(word) === 'carat');
+}
+
 export function fieldsNamedBy(header: string): { fields: ColumnField[]; isSure: boolean } {
   const words = wordsOf(header);
   const key = words.join('');
-  const field = SURE.get(key) ?? SURE.get(key.replace(/mm$/, '')) ?? priceFieldNamedBy(words);
+  const field =
+    SURE.get(key) ??
+    SURE.get(key.replace(/(?:lxwx[dh])?(?:mm)?$/, '')) ??
+    (namesWeight(words) ? 'carat' : priceFieldNamedBy(words));
   if (field) return { fields: [field], isSure: true };
   const fields = UNSURE.flatMap((unsure) => (unsure.keys.includes(key) ? unsure.fields : []));
   return { fields, isSure: false };

@@ -16,7 +16,7 @@ interface Evidence {
 function allowedByColumn(row: RowReading): string[][] {
   const text = textOf(row.cell('currency'));
   if (!text) return [];
-  const meant = currenciesOf(foldText(text));
+  const meant = currenciesOf(foldText(text).replace(/[\s.]/g, ''));
   if (meant.length > 0) return [meant];
   const chosen = askMeaning(row, 'currency', text);
   return chosen ? [[chosen]] : [];

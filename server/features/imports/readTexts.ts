@@ -1,9 +1,9 @@
 import { problem } from '@/domain/validation';
 
-import { excerpt, textOf, type Cell } from './cells';
+import { excerpt, EXPONENT, textOf, type Cell } from './cells';
 import type { RowReading } from './rowReading';
 
-const EXPONENT = /^\d(?:[.,]\d+)?e\+\d+$/i;
+const NO_REPORT = /^(?:0|no|none|nil|na|no cert)$/i;
 
 /** What a spreadsheet has done to a stock or report number that it took for something else. */
 function damageTo(cell: Cell, paddedDigits: number) {
@@ -17,7 +17,8 @@ function damageTo(cell: Cell, paddedDigits: number) {
 /** The fields that are kept as the seller wrote them, leading zeros included. */
 export function readTexts(row: RowReading): void {
   for (const field of ['stockNumber', 'certNumber', 'treatmentNote', 'locality'] as const) {
-    const cell = row.cell(field);
+    const written = row.cell(field);
+    const cell = field === 'certNumber' && NO_REPORT.test(textOf(written)) ? null : written;
     if (cell === null) row.clear(field);
     if (cell === null || cell === undefined) continue;
     const damage = field.endsWith('Number') && damageTo(cell, row.file.table.paddedDigits);

@@ -5,8 +5,7 @@ import { eq } from 'drizzle-orm';
 import { IMPORT_LIMITS, wordKey, type ImportSettings, type WordChoice } from '@/domain/imports';
 import type { Context } from '@/server/platform/context';
 
-import { FAULT_HEADERS } from './faultyRows';
-import { headerKey } from './headers';
+import { FAULT_HEADERS, headerKey } from './headers';
 import type { StockTable } from './table';
 import { importChoices } from './tables';
 

@@ -1,9 +1,24 @@
-import type { ColumnField, NumberField, StoneField } from '@/domain/imports';
+import {
+  NUMBER_FIELDS,
+  type ColumnField,
+  type NumberField,
+  type StoneField,
+} from '@/domain/imports';
 import { BLANK_LISTING, type ListingFields } from '@/domain/listing';
 import { isAmbiguousNumber, readNumber } from '@/domain/numbers';
+import { isOneOf } from '@/domain/text';
 import { problem, type Problem } from '@/domain/validation';
 
-import { excerpt, isBlank, textOf, withoutNoise, type Cell, type SheetRow } from './cells';
+import {
+  excerpt,
+  EXPONENT,
+  filled,
+  isBlank,
+  textOf,
+  withoutNoise,
+  type Cell,
+  type SheetRow,
+} from './cells';
 import type { StockFile } from './stockFile';
 
 export type Stated = Partial<ListingFields>;
@@ -38,16 +53,20 @@ export class RowReading {
   /** Undefined when the file has no such column, and null when the cell is blank. */
   cell(field: ColumnField): Cell | undefined {
     if (!this.file.has(field)) return undefined;
-    const [cell = null, ...others] = this.file
-      .positionsOf(field)
-      .map((index) => this.source.cells[index])
-      .filter((one) => !isBlank(one));
+    const cells = filled(
+      this.file.positionsOf(field).map((index) => this.source.cells[index] ?? null),
+    );
+    // A stone may have had several treatments, each in a column of its own.
+    const [cell = null, ...others] =
+      field === 'treatment' && cells.length > 1 ? [cells.join(', ')] : cells;
     const differing = others.find((other) => textOf(other) !== textOf(cell));
     if (differing !== undefined) {
       const values = { value: excerpt(cell), other: excerpt(differing) };
       this.fail(field, problem('imports.faults.twoColumns', values));
     }
-    if (typeof cell !== 'string' || cell.length <= LONGEST_CELL) return cell;
+    if (typeof cell !== 'string') return cell;
+    if (EXPONENT.test(cell) && isOneOf(NUMBER_FIELDS, field)) return Number(cell.replace(',', '.'));
+    if (cell.length <= LONGEST_CELL) return cell;
     this.fail(field, problem('problems.tooLong', { max: LONGEST_CELL }));
     return null;
   }
@@ -79,14 +98,18 @@ export class RowReading {
     return this.fail(field, problem(`imports.faults.${cause}`, { value: excerpt(cell) }));
   }
 
-  /** Keeps the first fault of each field. */
-  fail(field: ColumnField | FaultField, problem: Problem): null {
-    const key = REPORTED_AS[field as keyof typeof REPORTED_AS] ?? field;
+  /** The header of the column that this row's value comes from. */
+  headerOf(field: ColumnField | FaultField): string | undefined {
     const sources = SOURCES[field as FaultField] ?? [field as ColumnField];
     const positions = sources.flatMap((source) => this.file.positionsOf(source));
     const index = positions.find((one) => !isBlank(this.source.cells[one])) ?? positions[0] ?? -1;
-    if (!this.faults.has(key))
-      this.faults.set(key, { problem, column: this.file.columns[index]?.header });
+    return this.file.columns[index]?.header;
+  }
+
+  /** Keeps the first fault of each field. */
+  fail(field: ColumnField | FaultField, problem: Problem): null {
+    const key = REPORTED_AS[field as keyof typeof REPORTED_AS] ?? field;
+    if (!this.faults.has(key)) this.faults.set(key, { problem, column: this.headerOf(field) });
     return null;
   }
 

@@ -6,12 +6,12 @@ import {
   type ImportSettings,
   type Question,
 } from '@/domain/imports';
-import { meansLabGrown } from '@/domain/vocabulary/cells';
 
 import { recogniseColumns } from './columns';
 import { decimalMarksOf } from './decimalMarks';
 import { currenciesInHeader } from './headers';
 import type { StockTable } from './table';
+import { saysLabGrown } from './tradeWords';
 
 /** What holds for a whole file while its rows are read, and the questions that they raise. */
 export class StockFile {
@@ -34,7 +34,7 @@ export class StockFile {
     }
     this.settledMark = decimalMarksOf(table, this.columns);
     this.meanings = new Map(words.map((choice) => [wordKey(choice), choice.meaning]));
-    this.labGrownTitle = table.titles.find(meansLabGrown);
+    this.labGrownTitle = table.titles.find(saysLabGrown);
     this.#headerSigns = table.headers.map(currenciesInHeader);
   }
 

@@ -2,7 +2,8 @@ import { IMPORT_LIMITS } from '@/domain/imports';
 import { LIMITS } from '@/domain/limits';
 import { Refusal } from '@/server/platform/refusal';
 
-import { isBlank, textOf, type Cell, type Sheet, type SheetRow } from './cells';
+import { endsInSums, headingIn, isTotals, isUnits } from './asides';
+import { filled, isBlank, textOf, type Cell, type Sheet, type SheetRow } from './cells';
 import { fieldsNamedBy } from './headers';
 import { tooManyColumns, tooManyRows } from './refusals';
 
@@ -10,21 +11,12 @@ export const HEADER_SEARCH_ROWS = 50;
 /** The limit on stones, with room for titles and totals. Readers stop here. */
 export const MAX_FILLED_ROWS = LIMITS.stockFileRows + 1000;
 
-const TOTALS = /^(?:(?:grand |sub[- ]?|sous[- ])?totals?|sum|合计|总计|小计|รวม)(?:$|[\s:])/i;
-
 /** The part of a sheet that lists stones. */
 export interface StockTable extends Sheet {
   headers: string[];
   /** The sheet's name, and whatever stands above the headers. */
   titles: string[];
   skippedLines: number[];
-}
-
-const filled = (cells: Cell[]) => cells.filter((cell) => !isBlank(cell));
-
-function isTotals({ cells }: SheetRow): boolean {
-  if (!TOTALS.test(textOf(cells.find((cell) => !isBlank(cell))))) return false;
-  return filled(cells).every((cell, index) => index === 0 || /\d/.test(textOf(cell)));
 }
 
 /** How many different fields a row names. One alone may be chance, and counts for none. */
@@ -58,6 +50,25 @@ function withinColumnLimit(sheet: Sheet): Sheet {
   return { ...sheet, rows };
 }
 
+function stonesAmong(below: SheetRow[], header: SheetRow) {
+  const headers = header.cells.map(textOf);
+  const rows: SheetRow[] = [];
+  const skipped: SheetRow[] = [];
+  let heading: string | undefined;
+  for (const row of below) {
+    if (row.cells.every(isBlank)) continue;
+    const ownHeading = headingIn(row);
+    if (ownHeading && /\p{L}/u.test(ownHeading)) heading = ownHeading;
+    const repeatsHeaders = headers.every((text, index) => text === textOf(row.cells[index]));
+    // In a narrow table, one word alone is more likely a stone that lacks the rest.
+    const isHeading = ownHeading && headers.length > 3;
+    if (isHeading || repeatsHeaders || isTotals(row)) skipped.push(row);
+    else rows.push({ ...row, heading });
+  }
+  if (endsInSums(rows)) skipped.push(...rows.splice(-1));
+  return { rows, skippedLines: skipped.map(({ line }) => line) };
+}
+
 /** The stones of the named sheet, or else of the first that has the trade's headers. */
 export function findTable(sheets: Sheet[], wanted: string | undefined): StockTable {
   const chosen = sheets.find(({ name }) => name === wanted) ?? sheets.find(bestHeader) ?? sheets[0];
@@ -66,17 +77,19 @@ export function findTable(sheets: Sheet[], wanted: string | undefined): StockTab
   const header = bestHeader(sheet) ?? foreignHeader(sheet);
   if (!header) throw new Refusal(400, 'imports.refusals.no_headers');
 
-  const headers = header.cells.map(textOf);
   const above = sheet.rows.filter(({ line }) => line < header.line);
-  const titles = [sheet.name, ...above.flatMap(({ cells }) => filled(cells).map(textOf))];
-  const table: StockTable = { ...sheet, headers, titles, rows: [], skippedLines: [] };
-  for (const row of sheet.rows.slice(above.length + 1)) {
-    if (row.cells.every(isBlank)) continue;
-    const repeatsHeaders = headers.every((text, index) => text === textOf(row.cells[index]));
-    if (repeatsHeaders || isTotals(row)) table.skippedLines.push(row.line);
-    else table.rows.push(row);
-  }
-  if (table.rows.length === 0) throw new Refusal(400, 'imports.refusals.no_rows');
-  if (table.rows.length > LIMITS.stockFileRows) throw tooManyRows();
-  return table;
+  const below = sheet.rows.slice(above.length + 1);
+  const units = below[0] && isUnits(below[0]) ? below.shift() : undefined;
+  const { rows, skippedLines } = stonesAmong(below, header);
+  if (rows.length === 0) throw new Refusal(400, 'imports.refusals.no_rows');
+  if (rows.length > LIMITS.stockFileRows) throw tooManyRows();
+  return {
+    ...sheet,
+    rows,
+    skippedLines,
+    headers: header.cells.map((cell, index) =>
+      `${textOf(cell)} ${textOf(units?.cells[index])}`.trim(),
+    ),
+    titles: [sheet.name, ...above.flatMap(({ cells }) => filled(cells).map(textOf))],
+  };
 }

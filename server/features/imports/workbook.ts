@@ -6,10 +6,15 @@ import pLimit from 'p-limit';
 import { IMPORT_LIMITS } from '@/domain/imports';
 
 import type { Sheet } from './cells';
-import { tooLargeUnpacked, tooManyRows, unreadableWorkbook } from './refusals';
+import { tooLargeUnpacked, tooManyColumns, tooManyRows, unreadableWorkbook } from './refusals';
 import { MAX_FILLED_ROWS } from './table';
 
-const REFUSALS = { size: tooLargeUnpacked, rows: tooManyRows, unreadable: unreadableWorkbook };
+const REFUSALS = {
+  size: tooLargeUnpacked,
+  rows: tooManyRows,
+  columns: tooManyColumns,
+  unreadable: unreadableWorkbook,
+};
 
 export interface WorkbookTask {
   bytes: Uint8Array;

@@ -6,7 +6,8 @@ import type { Cell } from './cells';
 import type { WorkbookReply, WorkbookTask } from './workbook';
 
 /** Counting the ends of filled rows takes a small part of the time that parsing them does. */
-const filledRowsIn = (part: Uint8Array) => strFromU8(part).split('</c></row>').length - 1;
+const filledRowsIn = (xml: string) => xml.split('</c></row>').length - 1;
+const FILLED_FAR_CELL = /<c r="[A-Z]{3}\d+"[^<>/]*>/;
 
 /** The parser gives 12 for a cell that the format "0000" shows as 0012. */
 function paddingIn(styles: Uint8Array = new Uint8Array()): number {
@@ -22,7 +23,11 @@ async function read({ bytes, maxBytes, maxRows }: WorkbookTask): Promise<Workboo
       /\.(?:xml|rels)$/.test(name) && (unpackedBytes += Math.max(size, originalSize)) <= maxBytes,
   });
   if (unpackedBytes > maxBytes) return { refused: 'size' };
-  if (Object.values(parts).some((part) => filledRowsIn(part) > maxRows)) return { refused: 'rows' };
+  for (const part of Object.values(parts)) {
+    const xml = strFromU8(part);
+    if (filledRowsIn(xml) > maxRows) return { refused: 'rows' };
+    if (FILLED_FAR_CELL.test(xml)) return { refused: 'columns' };
+  }
 
   const paddedDigits = paddingIn(parts['xl/styles.xml']);
   const sheets = (await readWorkbook(new Blob([bytes]))).map(({ sheet, data }) => ({
