@@ -7,6 +7,8 @@ import type { OfflineCopies } from './offlineCopies';
 
 const KEPT_PAGES = 4;
 const KEPT_MESSAGES = 200;
+// Reviewers' lists hold other members' addresses, phone numbers and private messages.
+const NEVER_KEPT = ['reviews', 'reports'];
 const NO_ANSWER = ['timeout', 'unreachable'];
 
 interface CacheState {
@@ -39,6 +41,7 @@ export const offlineCache =
     }
 
     function follow(name: string, entry: Entry, before: Entry | undefined) {
+      if (NEVER_KEPT.includes(entry.endpointName ?? '')) return;
       const failure = entry.status === 'rejected' ? asFailure(entry.error) : undefined;
       const wasAnswered = entry.status === 'fulfilled' && before?.status !== 'fulfilled';
       if (failure?.status === 403 || failure?.status === 404) {

@@ -88,7 +88,7 @@ const useStyles = themedStyles((colours) => ({
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
   barLabel: { fontSize: 11, lineHeight: 16 },
-  count: { position: 'absolute', top: -5, left: 15 },
+  count: { position: 'absolute', top: -3, left: 16 },
   rail: {
     width: 208,
     paddingHorizontal: SPACE.between,

@@ -45,3 +45,8 @@ export const SCRIPTS = {
     ['buyer', 0, `Is the ${report} report on the ${stone} less than two years old?`],
   ],
 } satisfies Record<string, (particulars: Particulars) => Line[]>;
+
+export const AFTER_ACCEPTING: Line[] = [
+  ['buyer', 2, 'We have accepted your offer. When could we see the stone?'],
+  ['seller', 35, 'Thank you. I will send the memo today, with the date.'],
+];

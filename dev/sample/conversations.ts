@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
+import { differenceInMinutes } from 'date-fns';
 import { and, desc, eq, isNotNull, lt } from 'drizzle-orm';
 
+import type { Role } from '@/domain/member';
 import type { Species } from '@/domain/vocabulary';
 import { openListingThread } from '@/server/features/chat/opening';
 import { markRead, postMessage } from '@/server/features/chat/posting';
+import { threads } from '@/server/features/chat/tables';
 import { listings, type ListingRow } from '@/server/features/listings/tables';
 import { prepareImage } from '@/server/features/uploads/images';
 import { fileKey, storeUpload } from '@/server/features/uploads/storage';
@@ -14,18 +17,18 @@ import type { Context } from '@/server/platform/context';
 import { found } from '@/server/platform/refusal';
 import { word } from '@/server/platform/wording';
 
-import { SCRIPTS, type Line, type Particulars } from './conversationScripts';
+import { AFTER_ACCEPTING, SCRIPTS, type Line, type Particulars } from './conversationScripts';
 import type { Cast, SampleMember } from './members';
 import type { Timeline } from './timeline';
 
 const MINUTES_A_DAY = 1440;
 
-type Pair = Record<'buyer' | 'seller', SampleMember>;
+type Pair = Record<Role, SampleMember>;
 
 /** Buyer, seller, species, script, days since its last line, and whether that line has been read. */
 const CONVERSATIONS: [string, string, Species, keyof typeof SCRIPTS, number, boolean][] = [
   ['Maison Verlaine', 'Kalu Valley', 'sapphire', 'haggle', 0.02, false],
-  ['Maison Verlaine', 'Esmeraldas', 'emerald', 'pair', 0.2, false],
+  ['Maison Verlaine', 'Johari', 'emerald', 'pair', 0.2, false],
   ['Maison Verlaine', 'Silom Lantern', 'ruby', 'memo', 1.3, true],
   ['Maison Verlaine', 'Nahetal', 'tourmaline', 'enquiry', 2.1, false],
   ['Maison Verlaine', 'Meru Ridge', 'tanzanite', 'deal', 9, true],
@@ -80,27 +83,60 @@ async function photoOf(ctx: Context, { photos, sellerId }: ListingRow): Promise<
   return storeUpload(ctx, sellerId, 'message', await prepareImage(await buffer(original)));
 }
 
+const daysTaken = (lines: Line[]) =>
+  lines.reduce((sum, [, minutes]) => sum + minutes, 0) / MINUTES_A_DAY;
+
+/** Posts the lines so that the last is `quietDays` old. Each member has read all before their own. */
+async function converse(
+  timeline: Timeline,
+  { id: threadId, ...memberIds }: Record<'id' | Role, string>,
+  lines: Line[],
+  { quietDays, isRead, stone }: { quietDays: number; isRead: boolean; stone?: ListingRow },
+) {
+  let days = quietDays + daysTaken(lines);
+  const readAll = (memberId: string) =>
+    markRead(timeline.daysAgo(days), memberId, { threadId, seq: lines.length });
+
+  for (const [from, minutes, text, photo] of lines) {
+    days -= minutes / MINUTES_A_DAY;
+    const ctx = timeline.daysAgo(days);
+    const photoUrl = photo && stone && (await photoOf(ctx, stone));
+    await readAll(memberIds[from]);
+    await postMessage(ctx, memberIds[from], { threadId, clientId: randomUUID(), text, photoUrl });
+  }
+  if (isRead) await Promise.all(Object.values(memberIds).map(readAll));
+}
+
+/** The threads that accepted Gem Finder responses have already opened. */
+async function followUpAcceptances(timeline: Timeline) {
+  const today = timeline.daysAgo(0);
+  for (const { id, buyerId, sellerId, createdAt } of await today.db.select().from(threads)) {
+    const age = differenceInMinutes(today.now(), createdAt) / MINUTES_A_DAY;
+    const quietDays = age - daysTaken(AFTER_ACCEPTING);
+    if (buyerId && sellerId && quietDays > 0)
+      await converse(timeline, { id, buyer: buyerId, seller: sellerId }, AFTER_ACCEPTING, {
+        quietDays,
+        isRead: true,
+      });
+  }
+}
+
 export async function seedConversations(timeline: Timeline, cast: Cast): Promise<void> {
   const members = [...cast.buyers, ...cast.sellers];
   const named = (name: string) =>
     found(members.filter(({ companyName }) => companyName.startsWith(name)));
+  await followUpAcceptances(timeline);
 
-  for (const [buyer, seller, species, script, quietDays, isRead] of CONVERSATIONS) {
-    const pair = { buyer: named(buyer), seller: named(seller) };
-    const stone = await latestCertified(timeline.daysAgo(quietDays + 2), pair.seller.id, species);
-    const lines: Line[] = SCRIPTS[script](particularsOf(stone, pair));
-    let days = quietDays + lines.reduce((sum, [, minutes]) => sum + minutes, 0) / MINUTES_A_DAY;
-    const threadId = await openListingThread(timeline.daysAgo(days), pair.buyer.id, stone.id);
-    const readAll = ({ id }: SampleMember) =>
-      markRead(timeline.daysAgo(days), id, { threadId, seq: lines.length });
-
-    for (const [from, minutes, text, photo] of lines) {
-      days -= minutes / MINUTES_A_DAY;
-      const ctx = timeline.daysAgo(days);
-      const photoUrl = photo && (await photoOf(ctx, stone));
-      await readAll(pair[from]);
-      await postMessage(ctx, pair[from].id, { threadId, clientId: randomUUID(), text, photoUrl });
-    }
-    if (isRead) await Promise.all([readAll(pair.buyer), readAll(pair.seller)]);
+  for (const [buyerName, sellerName, species, script, quietDays, isRead] of CONVERSATIONS) {
+    const [buyer, seller] = [named(buyerName), named(sellerName)];
+    const before = timeline.daysAgo(quietDays + 2);
+    const stone = await latestCertified(before, seller.id, species);
+    const id = await openListingThread(before, buyer.id, stone.id);
+    const lines = SCRIPTS[script](particularsOf(stone, { buyer, seller }));
+    await converse(timeline, { id, buyer: buyer.id, seller: seller.id }, lines, {
+      quietDays,
+      isRead,
+      stone,
+    });
   }
 }
