@@ -38,17 +38,26 @@ const millimetres = () => numeric({ precision: 5, scale: 2, mode: 'number' });
 
 const currencyDecimals = sql`case when ${among(sql`currency`, WHOLE_UNIT_CURRENCIES)} then 0 when ${among(sql`currency`, THREE_DECIMAL_CURRENCIES)} then 3 else 2 end`;
 
+// An index tests its columns in order, so the cheap and telling ones come first.
 // prettier-ignore
 const SEARCHED = [
-  'species', 'carat', 'shape', 'treatment', 'colour', 'clarity', 'origin', 'variety', 'certLab',
-  'market', 'currency', 'askingPrice', 'askingPerCarat', 'lengthMm', 'widthMm', 'depthMm',
-  'namedLocality', 'pieces', 'publishedAt', 'sellerId', 'id',
+  'pieces', 'sellerId', 'publishedAt', 'species', 'market', 'colour', 'shape', 'clarity',
+  'treatment', 'currency', 'variety', 'origin', 'certLab', 'namedLocality', 'carat', 'askingPrice',
+  'askingPerCarat', 'longSideMm', 'shortSideMm', 'depthMm', 'id',
 ] as const;
 type Searched = (typeof SEARCHED)[number];
 
+const SORT_ORDERS: Record<string, Searched[]> = {
+  date: ['publishedAt'],
+  carat: ['carat'],
+  price: ['currency', 'askingPrice'],
+  price_per_carat: ['currency', 'askingPerCarat'],
+};
+
 // prettier-ignore
 const COUNTED = [
-  'species', 'carat', 'traits', 'currency', 'askingPrice', 'askingPerCarat', 'lengthMm', 'widthMm',
+  'species', 'carat', 'traits', 'currency', 'askingPrice', 'askingPerCarat', 'longSideMm',
+  'shortSideMm',
 ] as const;
 
 /** Active listings in one order, with all that a search asks of them, so it never reads the table. */
@@ -78,6 +87,11 @@ export const listings = pgTable(
     lengthMm: millimetres(),
     widthMm: millimetres(),
     depthMm: millimetres(),
+    // Sellers give length and width in either order.
+    longSideMm: millimetres().generatedAlwaysAs(sql`greatest(length_mm, width_mm)`),
+    shortSideMm: millimetres().generatedAlwaysAs(
+      sql`length_mm + width_mm - greatest(length_mm, width_mm)`,
+    ),
     colour: text().$type<Colour>(),
     clarity: text().$type<Clarity>(),
     treatment: text({ enum: TREATMENTS }).notNull().default('unknown'),
@@ -131,11 +145,12 @@ export const listings = pgTable(
     index(`listings_traits_${TRAITS_VERSION}`)
       .on(table.labGrown, ...COUNTED.map((column) => table[column]))
       .where(sql`status = 'active'`),
-    coveringIndex('listings_by_species', table, ['species', 'carat', 'id']),
-    coveringIndex('listings_by_date', table, ['publishedAt', 'id']),
-    coveringIndex('listings_by_carat', table, ['carat', 'id']),
-    coveringIndex('listings_by_price', table, ['currency', 'askingPrice', 'id']),
-    coveringIndex('listings_by_price_per_carat', table, ['currency', 'askingPerCarat', 'id']),
+    coveringIndex('listings_by_species_size', table, ['species', 'longSideMm', 'shortSideMm']),
+    // Most searches name one species, and would otherwise wade through all the others.
+    ...Object.entries(SORT_ORDERS).flatMap(([name, order]) => [
+      coveringIndex(`listings_by_${name}`, table, [...order, 'id']),
+      coveringIndex(`listings_by_species_${name}`, table, ['species', ...order, 'id']),
+    ]),
   ],
 );
 

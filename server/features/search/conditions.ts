@@ -23,13 +23,12 @@ import {
   type ListFilter,
 } from '@/domain/search/filters';
 import { COUNTRIES_WITHIN, LABS } from '@/domain/vocabulary';
-import { startsAKeyword } from '@/server/features/listings/keywords';
 import { justLapsedSellers } from '@/server/features/listings/reading';
 import { listings } from '@/server/features/listings/tables';
 import { codeOf, TRAITS } from '@/server/features/listings/traits';
 import type { Context } from '@/server/platform/context';
 
-import { sellersByWord, wordsToFind } from './sellers';
+import { activeHoldingWords, holdingWords } from './words';
 
 type Conditions = Partial<Record<Group, SQL>>;
 
@@ -81,14 +80,10 @@ function sizeCondition(filters: Filters): SQL | undefined {
     mm
       ? sql`${side} between ${mm}::numeric - ${toleranceMm} and ${mm}::numeric + ${toleranceMm}`
       : undefined;
+  const isTurned = lengthMm && widthMm && lengthMm < widthMm;
   return and(
-    // Sellers give the two sides in either order.
-    or(
-      and(near(listings.lengthMm, lengthMm), near(listings.widthMm, widthMm)),
-      lengthMm && widthMm
-        ? and(near(listings.lengthMm, widthMm), near(listings.widthMm, lengthMm))
-        : undefined,
-    ),
+    near(listings.longSideMm, isTurned ? widthMm : lengthMm),
+    near(listings.shortSideMm, isTurned ? lengthMm : widthMm),
     near(listings.depthMm, depthMm),
   );
 }
@@ -98,21 +93,8 @@ function whether(wanted: boolean | undefined, condition: SQL): SQL | undefined {
   return wanted ? condition : sql`(${condition}) is not true`;
 }
 
-async function textCondition(ctx: Context, text: string): Promise<SQL> {
-  const words = wordsToFind(text);
-  const sellers = await sellersByWord(ctx, words);
-  const eachWord = words.map((word, index) => {
-    const ids = sellers[index]?.map(({ id }) => id) ?? [];
-    return or(
-      startsAKeyword(listings.keywords, word),
-      ids.length > 0 ? sql`${listings.sellerId} = any(${sql.param(ids)})` : undefined,
-    );
-  });
-  return and(...eachWord) ?? sql`false`;
-}
-
-async function conditionsOf(ctx: Context, filters: Filters, among: Among): Promise<Conditions> {
-  const { currency = DEFAULT_CURRENCY, labGrown, priceOnRequest, sellerId, text } = filters;
+function conditionsOf(filters: Filters, among: Among): Conditions {
+  const { currency = DEFAULT_CURRENCY, labGrown, priceOnRequest, sellerId } = filters;
   const inCurrency = (range?: SQL) => range && and(eq(listings.currency, currency), range);
   return {
     ...Object.fromEntries(FACETS.map((facet) => [facet, facetCondition(filters, facet, among)])),
@@ -126,13 +108,15 @@ async function conditionsOf(ctx: Context, filters: Filters, among: Among): Promi
     certified: whether(filters.certified, among('certLab', [...LABS])),
     priceOnRequest: whether(priceOnRequest, isNull(listings.askingPrice)),
     sellerId: sellerId ? eq(listings.sellerId, sellerId) : undefined,
-    text: text ? await textCondition(ctx, text) : undefined,
   };
 }
 
 /** Exactly what `filters` ask, of listings in any status, natural or not. */
 export async function matchingFilters(ctx: Context, filters: Filters): Promise<SQL | undefined> {
-  return and(...Object.values(await conditionsOf(ctx, filters, byColumn)));
+  return and(
+    ...Object.values(conditionsOf(filters, byColumn)),
+    await holdingWords(ctx, filters.text),
+  );
 }
 
 /** A buyer's search among the stones on sale. */
@@ -148,11 +132,10 @@ export interface Scope {
 export async function scopeOf(ctx: Context, filters: Filters, among = byColumn): Promise<Scope> {
   // Read first and not as a subquery, which would cost every row a look-up in an empty list.
   const lapsed = (await justLapsedSellers(ctx)).map(({ id }) => id);
-  const conditions = await conditionsOf(
-    ctx,
-    { ...filters, labGrown: filters.labGrown ?? false },
-    among,
-  );
+  const conditions = {
+    ...conditionsOf({ ...filters, labGrown: filters.labGrown ?? false }, among),
+    text: await activeHoldingWords(ctx, filters.text),
+  };
   const groups = GROUPS.filter((group) => conditions[group]);
   const where: Scope['where'] = ({ without } = { without: [] }) =>
     sql`${listings.status} = 'active' and ${and(

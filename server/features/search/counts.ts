@@ -10,7 +10,7 @@ import { TRAITS, type Trait } from '@/server/features/listings/traits';
 import type { Context } from '@/server/platform/context';
 
 import { byTraits, scopeOf, type Scope } from './conditions';
-import { tally } from './tally';
+import { tally } from './planner';
 
 /** The slow counts are the broadest, which everybody shares and nobody checks to the stone. */
 const CACHED_ABOVE = 20_000;

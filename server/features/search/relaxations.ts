@@ -7,7 +7,7 @@ import { listings } from '@/server/features/listings/tables';
 import type { Context } from '@/server/platform/context';
 
 import { byTraits, scopeOf, type Scope } from './conditions';
-import { tally } from './tally';
+import { tally } from './planner';
 
 const MOST_OFFERED = 2;
 
