@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CompareLink } from '@/components/compare/CompareLink';
 import { NoticeBell } from '@/components/notices/NoticeBell';
@@ -41,9 +41,14 @@ export function DiscoverScreen() {
   const isWide = useIsWide();
   const search = useSearch();
   const prompts = usePrompts(search);
-  const { counts, exact } = useCounts(search.asked);
+  const { counts, exact, refetch } = useCounts(search.asked);
   const [sheetOpen, setSheetOpen] = useState(false);
   const control = { filters: search.filters, counts, onChange: search.apply };
+
+  function openFilters() {
+    Keyboard.dismiss();
+    setSheetOpen(true);
+  }
 
   // A wide window has the wordmark in its side rail.
   const header = isWide ? null : (
@@ -65,13 +70,13 @@ export function DiscoverScreen() {
           <ChipBar
             control={control}
             isTyping={search.isTyping}
-            onOpenFilters={() => setSheetOpen(true)}
+            onOpenFilters={openFilters}
           />
           <View style={styles.results}>
             <Results
               filters={search.asked}
               sort={search.sort}
-              counts={exact}
+              counts={exact} onRefresh={refetch}
               fromDamagedLink={search.isDamaged}
               onChange={search.apply}
             />

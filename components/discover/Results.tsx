@@ -11,8 +11,8 @@ import { filtersKey } from '@/domain/search/params';
 import { NoResults } from './NoResults';
 import { isPriceSort, ResultsHeader, type ResultsProps } from './ResultsHeader';
 
-/** The cards of one search. Each search has its own place in the cache, so a late reply replaces nothing. */
-export const Results = memo(function Results(props: ResultsProps) {
+/** Each search has its own place in the cache, so a late reply never replaces a newer one. */
+export const Results = memo(function Results({ onRefresh, ...props }: ResultsProps & { onRefresh(): void }) {
   const { filters, sort, onChange } = props;
   const { t } = useTranslation();
   const list = useRef<StoneList>(null);
@@ -22,6 +22,11 @@ export const Results = memo(function Results(props: ResultsProps) {
   // The last search's cards stay, faded, until the next ones come: a skeleton would flash.
   const isStale = !stones.currentData && stones.isFetching && !!stones.data?.pages[0]?.items.length;
   const isEmpty = stones.currentData?.pages[0]?.items.length === 0;
+
+  function refetch() {
+    onRefresh();
+    return stones.refetch();
+  }
 
   const searchKey = filtersKey(filters);
   useEffect(() => {
@@ -41,7 +46,7 @@ export const Results = memo(function Results(props: ResultsProps) {
     <StoneGrid
       ref={list}
       testID="results"
-      query={isStale ? { ...stones, currentData: stones.data } : stones}
+      query={{ ...stones, refetch, currentData: isStale ? stones.data : stones.currentData }}
       groupOf={isPriceSort(sort) && !isStale ? priceGroup : undefined}
       ListHeaderComponent={isEmpty ? null : <ResultsHeader {...props} />}
       empty={<NoResults filters={filters} sort={sort} onChange={onChange} />}

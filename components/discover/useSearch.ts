@@ -1,9 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import { api } from '@/api/client';
 import { refineSearch } from '@/domain/discover/refining';
 import { LIMITS } from '@/domain/limits';
 import { tidyFilters } from '@/domain/search/criteria';
 import type { Filters, Sort } from '@/domain/search/filters';
+import { filtersKey } from '@/domain/search/params';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -68,6 +70,8 @@ export function useSearch() {
     /** Applies a finished search, and keeps it among the recent ones. */
     run(next: Filters, sort?: Sort) {
       dispatch(searched(next));
+      // Running the same search again is how a browser, which cannot pull to refresh, asks for news.
+      if (!isTyping && filtersKey(next) === filtersKey(filters)) dispatch(api.util.invalidateTags(['Search']));
       apply(next, sort);
     },
   };

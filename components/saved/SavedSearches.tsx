@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { api } from '@/api/client';
 import { useMarkSearchOpenedMutation } from '@/api/endpoints/search';
 import { addressParams } from '@/components/discover/useSearchAddress';
 import {
@@ -22,18 +23,22 @@ import { SPACE } from '@/constants/theme';
 import type { SavedSearch } from '@/domain/search/types';
 import { useFilterLabels } from '@/hooks/useFilterLabels';
 import { useFormat } from '@/hooks/useFormat';
+import { useAppDispatch } from '@/hooks/useStore';
 
 import { EditSearchSheet } from './EditSearchSheet';
 
 function SavedSearchCard({ search, onEdit }: { search: SavedSearch; onEdit(): void }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const dispatch = useAppDispatch();
   const [markOpened] = useMarkSearchOpenedMutation();
   const { id, name, filters, sort, newCount, openedAt } = search;
   const summary = useFilterLabels().summary(filters);
 
   function open() {
     void markOpened(id);
+    // Discover may be showing this very search already, from before the new stones came.
+    if (newCount > 0) dispatch(api.util.invalidateTags(['Search']));
     router.dismissTo({ pathname: '/discover', params: addressParams(filters, sort) });
   }
 

@@ -50,6 +50,7 @@ test('typed words narrow a search, and another species starts a new one', () => 
     ...applied,
     variety: ['teal'],
   });
+  expect(refineSearch({ text: 'A-1' }, { text: 'A-2' })).toEqual({ text: 'A-2' });
   expect(refineSearch(applied, { species: ['ruby'] })).toEqual({ species: ['ruby'] });
   expect(refineSearch({ origin: ['MZ'] }, { species: ['ruby'] })).toEqual({
     species: ['ruby'],

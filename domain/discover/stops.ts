@@ -15,7 +15,7 @@ const NOUGHTS: Record<string, number> = {
   IDR: 4, VND: 4,
 };
 
-/** The values that a slider rests on. Its first position means no minimum; one past the last, no maximum. */
+/** What a slider rests on. The first stop means no minimum, and one past the last no maximum. */
 export function stopsOf(range: RangeFilter, currency: string): number[] {
   if (range === 'carat') return CARAT_STOPS;
   return DOLLAR_STOPS[range].map((stop) => stop * 10 ** (NOUGHTS[currency] ?? 0));

@@ -29,8 +29,8 @@ test('acceptance 5: filters narrow results', async ({ market, openAs }) => {
   await button(page, 'Filters').click();
   await option(sheet, 'Sapphire, 2').click();
   await expect(option(sheet, 'Ruby, 1')).not.toBeChecked();
-  await sheet.getByRole('textbox', { name: 'Carat, minimum' }).fill('1');
-  const maximum = sheet.getByRole('textbox', { name: 'Carat, maximum' });
+  await sheet.getByRole('textbox', { name: 'Carat, minimum', exact: true }).fill('1');
+  const maximum = sheet.getByRole('textbox', { name: 'Carat, maximum', exact: true });
   await maximum.fill('0,5');
   await expect(sheet.getByText('The maximum can’t be below the minimum.')).toBeVisible();
   await expect(button(sheet, 'Correct the marked field')).toBeDisabled();
@@ -122,20 +122,26 @@ test('in a wide window a damaged link opens, and slow replies hold nothing up', 
   await expectAccessible(page);
 
   const held = [];
-  await page.route(/\/listings(\/facets\?|\?.*shape=pear&)/, (route) => held.push(route));
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const isSlow = ({ pathname, searchParams }) =>
+    pathname === '/listings/facets' || searchParams.get('shape') === 'pear';
+  await page.route(isSlow, (route) => {
+    held.push(route.request());
+    return released.then(() => route.continue());
+  });
   await option(page, 'Pear, 1').click();
   await expect.poll(() => held.length).toBe(2);
   await option(page, 'Oval, 3').click();
   await page.getByRole('textbox', { name: 'Total price, minimum' }).fill('5,000');
   await expect(titles(page), 'cards come before their counts').toHaveText(['3.00 ct Sapphire']);
 
-  const replies = held.map((route) => route.request().response());
-  await Promise.all(held.map((route) => route.continue()));
-  await Promise.all([...replies, page.unrouteAll()]);
+  release();
+  await Promise.all(held.map((request) => request.response()));
   await expect(shown(page, '1 stone not priced in USD · 1 stone priced on request')).toBeVisible();
   await expect(titles(page), 'a late reply replaces nothing').toHaveText(['3.00 ct Sapphire']);
 
-  const track = await page.getByRole('slider', { name: 'Carat, minimum' }).boundingBox();
+  const track = await page.getByRole('slider', { name: 'Carat, minimum', exact: true }).boundingBox();
   await page.mouse.move(track.x + 12, track.y + track.height / 2);
   await page.mouse.down();
   await page.mouse.move(track.x + track.width * 0.6, track.y, { steps: 4 });
