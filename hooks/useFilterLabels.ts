@@ -63,11 +63,15 @@ export function useFilterLabels() {
     }
   }
 
-  return {
-    choice,
-    range,
-    criterion,
-    /** "Sapphire · Untreated · Sri Lanka · 2–3 ct" */
-    summary: (filters: Filters) => dotted(...criteriaOf(filters).map(criterion)),
-  };
+  /** "Diamond · D, E, F · GIA · 1–2 ct" */
+  function summary(filters: Filters): string {
+    const parts = new Map<unknown, string[]>();
+    for (const asked of criteriaOf(filters)) {
+      const part = asked.kind === 'choice' ? asked.list : asked;
+      parts.set(part, [...(parts.get(part) ?? []), criterion(asked)]);
+    }
+    return dotted(...[...parts.values()].map((names) => names.join(', ')));
+  }
+
+  return { choice, range, criterion, summary };
 }

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { CompareLink } from '@/components/compare/CompareLink';
 import { NoticeBell } from '@/components/notices/NoticeBell';
 import { Wordmark } from '@/components/shell/Wordmark';
 import { IconButton, Row, Screen } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useIsWide } from '@/hooks/useTheme';
+import { themedStyles, useIsWide } from '@/hooks/useTheme';
 
 import { ChipBar } from './ChipBar';
 import { FilterPanel } from './filters/FilterPanel';
@@ -23,6 +23,7 @@ import { useSearch } from './useSearch';
 
 function Shortcuts() {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <Row gap={2} style={styles.shortcuts}>
       <CompareLink />
@@ -38,6 +39,7 @@ function Shortcuts() {
 
 export function DiscoverScreen() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isWide = useIsWide();
   const search = useSearch();
   const prompts = usePrompts(search);
@@ -60,23 +62,20 @@ export function DiscoverScreen() {
 
   return (
     <Screen plain title={t('common.tabs.discover')} header={header} width="full" scroll={false}>
+      <Row style={[styles.searchRow, isWide && styles.wideSearchRow]}>
+        <SearchBar search={search} prompts={prompts} menu={<SpeciesMenu control={control} />} />
+        {isWide && <Shortcuts />}
+      </Row>
       <Row gap={0} align="stretch" style={styles.fill}>
         {isWide && <FilterPanel applied={search.asked} counts={counts} onApply={search.apply} />}
-        <View style={styles.fill}>
-          <Row style={[styles.searchRow, isWide && styles.wideSearchRow]}>
-            <SearchBar search={search} prompts={prompts} menu={<SpeciesMenu control={control} />} />
-            {isWide && <Shortcuts />}
-          </Row>
-          <ChipBar
-            control={control}
-            isTyping={search.isTyping}
-            onOpenFilters={openFilters}
-          />
+        <View style={[styles.fill, isWide && styles.besidePanel]}>
+          <ChipBar control={control} isTyping={search.isTyping} onOpenFilters={openFilters} />
           <View style={styles.results}>
             <Results
               filters={search.asked}
               sort={search.sort}
-              counts={exact} onRefresh={refetch}
+              counts={exact}
+              onRefresh={refetch}
               fromDamagedLink={search.isDamaged}
               onChange={search.apply}
             />
@@ -95,11 +94,17 @@ export function DiscoverScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
   wordmarkRow: { minHeight: 56, paddingHorizontal: SPACE.gutter },
   shortcuts: { marginRight: -SPACE.small },
   searchRow: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.small },
-  wideSearchRow: { paddingTop: SPACE.gutter },
+  wideSearchRow: {
+    paddingTop: SPACE.between,
+    paddingBottom: SPACE.between,
+    borderBottomWidth: 1,
+    borderColor: colours.border,
+  },
+  besidePanel: { paddingTop: SPACE.small },
   results: { flex: 1, marginTop: SPACE.tight },
-});
+}));

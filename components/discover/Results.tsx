@@ -12,7 +12,10 @@ import { NoResults } from './NoResults';
 import { isPriceSort, ResultsHeader, type ResultsProps } from './ResultsHeader';
 
 /** Each search has its own place in the cache, so a late reply never replaces a newer one. */
-export const Results = memo(function Results({ onRefresh, ...props }: ResultsProps & { onRefresh(): void }) {
+export const Results = memo(function Results({
+  onRefresh,
+  ...props
+}: ResultsProps & { onRefresh(): void }) {
   const { filters, sort, onChange } = props;
   const { t } = useTranslation();
   const list = useRef<StoneList>(null);

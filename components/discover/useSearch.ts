@@ -71,7 +71,8 @@ export function useSearch() {
     run(next: Filters, sort?: Sort) {
       dispatch(searched(next));
       // Running the same search again is how a browser, which cannot pull to refresh, asks for news.
-      if (!isTyping && filtersKey(next) === filtersKey(filters)) dispatch(api.util.invalidateTags(['Search']));
+      if (!isTyping && filtersKey(next) === filtersKey(filters))
+        dispatch(api.util.invalidateTags(['Search']));
       apply(next, sort);
     },
   };

@@ -9,6 +9,7 @@ import { addressParams } from '@/components/discover/useSearchAddress';
 import {
   Badge,
   Card,
+  centred,
   Column,
   EmptyState,
   IconButton,
@@ -80,7 +81,7 @@ export function SavedSearches({ query }: { query: Query<SavedSearch[]> }) {
   const { t } = useTranslation();
   const [edited, setEdited] = useState<SavedSearch>();
   return (
-    <>
+    <Column style={[styles.list, centred('form')]}>
       <QueryView query={query}>
         {(searches) =>
           searches.length > 0 ? (
@@ -101,11 +102,12 @@ export function SavedSearches({ query }: { query: Query<SavedSearch[]> }) {
         }
       </QueryView>
       {edited && <EditSearchSheet search={edited} onClose={() => setEdited(undefined)} />}
-    </>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flexGrow: 1 },
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingRight: SPACE.tight },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.between },
   words: { flex: 1 },

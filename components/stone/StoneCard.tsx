@@ -103,7 +103,7 @@ const useStyles = themedStyles((colours) => ({
     right: TOUCH_TARGET,
     gap: SPACE.tight,
   },
-  lot: { position: 'absolute', bottom: SPACE.small, left: SPACE.small },
+  lot: { position: 'absolute', bottom: SPACE.small, left: SPACE.small, maxWidth: '94%' },
   words: { flexGrow: 1, gap: 1, padding: 10 },
   // The total keeps to the last line, level with its neighbours', even when the two do not fit on one.
   prices: { flexWrap: 'wrap-reverse', marginTop: 'auto', paddingTop: SPACE.tight },

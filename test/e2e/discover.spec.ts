@@ -141,7 +141,9 @@ test('in a wide window a damaged link opens, and slow replies hold nothing up', 
   await expect(shown(page, '1 stone not priced in USD · 1 stone priced on request')).toBeVisible();
   await expect(titles(page), 'a late reply replaces nothing').toHaveText(['3.00 ct Sapphire']);
 
-  const track = await page.getByRole('slider', { name: 'Carat, minimum', exact: true }).boundingBox();
+  const track = await page
+    .getByRole('slider', { name: 'Carat, minimum', exact: true })
+    .boundingBox();
   await page.mouse.move(track.x + 12, track.y + track.height / 2);
   await page.mouse.down();
   await page.mouse.move(track.x + track.width * 0.6, track.y, { steps: 4 });

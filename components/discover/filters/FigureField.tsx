@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { Field, FieldBox, Text } from '@/components/ui';
@@ -25,7 +24,6 @@ interface FigureFieldProps {
 }
 
 export function FigureField({ label, prefix, unit, value, problem, onChange }: FigureFieldProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { placeholder } = useColours();
   const format = useFormat();
@@ -46,7 +44,8 @@ export function FigureField({ label, prefix, unit, value, problem, onChange }: F
           aria-invalid={!!error}
           inputMode="decimal"
           maxLength={20}
-          placeholder={t('common.any')}
+          autoComplete="off"
+          placeholder="–"
           placeholderTextColor={placeholder}
           value={shown}
           onChangeText={(text) => {

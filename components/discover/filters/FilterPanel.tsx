@@ -64,7 +64,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.card,
   },
   heading: {
-    minHeight: 64,
+    minHeight: 56,
     marginHorizontal: SPACE.gutter,
     borderBottomWidth: 1,
     borderColor: colours.border,
