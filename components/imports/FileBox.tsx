@@ -1,48 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform, StyleSheet, type View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import type { LocalFile } from '@/api/backend';
 import { DropBox } from '@/components/photos/DropBox';
+import { useFileDrop, type PickedFile } from '@/components/photos/useFileDrop';
 import { Button, type IconName } from '@/components/ui';
 
-export interface PickedFile extends LocalFile {
-  size: number;
-}
-
 const ANY_TYPE = 'application/octet-stream';
-
-/** In a browser, lets files be dropped on a view. */
-function useFileDrop(onDropped: (files: PickedFile[]) => void) {
-  const target = useRef<View>(null);
-  const [isOver, setIsOver] = useState(false);
-  const hand = useEffectEvent(onDropped);
-
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const element = target.current as unknown as HTMLElement;
-    const listening = new AbortController();
-    function hear(event: DragEvent) {
-      event.preventDefault();
-      setIsOver(event.type === 'dragover');
-      const files = event.type === 'drop' ? [...(event.dataTransfer?.files ?? [])] : [];
-      if (files.length === 0) return;
-      hand(
-        files.map((file) => ({
-          uri: URL.createObjectURL(file),
-          name: file.name,
-          size: file.size,
-          mimeType: file.type,
-        })),
-      );
-    }
-    for (const type of ['dragover', 'dragleave', 'drop'] as const)
-      element.addEventListener(type, hear, { signal: listening.signal });
-    return () => listening.abort();
-  }, []);
-
-  return { target, isOver };
-}
 
 interface FileBoxProps {
   title: string;

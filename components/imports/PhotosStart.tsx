@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { PickedFile } from '@/components/photos/useFileDrop';
 import { Banner, Card, Icon, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
-import { FileBox, type PickedFile } from './FileBox';
+import { FileBox } from './FileBox';
 
 const NUMBER = 'S-104';
 const EXAMPLES = {

@@ -6,13 +6,12 @@ import { Image } from 'react-native';
 import { matchPhotos, setPhotos, stockChanged } from '@/api/endpoints/imports';
 import { uploadPhoto } from '@/api/endpoints/uploads';
 import { asFailure } from '@/api/failure';
+import type { PickedFile } from '@/components/photos/useFileDrop';
 import { IMPORT_LIMITS } from '@/domain/imports';
 import { LIMITS } from '@/domain/limits';
 import type { Listing } from '@/domain/listing';
 import { useAppDispatch } from '@/hooks/useStore';
 import { shrinkPhoto, type PickedPhoto } from '@/utils/photos';
-
-import type { PickedFile } from './FileBox';
 
 /** What to do with a stone that has photos. Skipping lets a broken-off batch be chosen again. */
 export const EXISTING_MODES = ['skip', 'add', 'replace'] as const;

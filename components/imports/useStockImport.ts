@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { previewImport, runImport, stockChanged, type StockUpload } from '@/api/endpoints/imports';
 import { asFailure } from '@/api/failure';
+import type { PickedFile } from '@/components/photos/useFileDrop';
 import {
   answerTo,
   type ImportCounts,
@@ -14,8 +15,6 @@ import { LIMITS } from '@/domain/limits';
 import { useSocketFrame } from '@/hooks/useSocketFrame';
 import { useAppDispatch } from '@/hooks/useStore';
 import { toast } from '@/utils/toast';
-
-import type { PickedFile } from './FileBox';
 
 export const NO_SETTINGS: ImportSettings = { defaults: {}, choices: {} };
 
