@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useWithdrawChangeMutation } from '@/api/endpoints/verifications';
 import { asFailure } from '@/api/failure';
@@ -10,7 +10,8 @@ import {
   CompanyTypeField,
   CountryField,
 } from '@/components/joining/ProfileFields';
-import { Banner, Button, Card, Column } from '@/components/ui';
+import { Banner, Button, Card } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
 import type { Submission } from '@/domain/verification';
 import { useProfile } from '@/hooks/useMe';
 import { useVocabulary } from '@/hooks/useVocabulary';
@@ -29,7 +30,8 @@ function ChangeStatus({ change }: { change: Submission }) {
     if (error) toast(asFailure(error).message, 'error');
   }
 
-  if (change.status !== 'pending') {
+  if (change.status === 'approved') return null;
+  if (change.status === 'rejected') {
     const title = t('account.company.rejected', { identity });
     return <Banner tone="danger" title={title} message={change.reason} />;
   }
@@ -59,16 +61,17 @@ function ChangeEvidence({ form }: { form: ProfileForm }) {
     values.companyName.trim() !== initialValues.companyName ||
     values.country !== initialValues.country;
   return (
-    <Column>
+    <>
       <Banner icon="shield-checkmark" message={t('account.company.reviewed')} />
-      {(isChanged || !!values.fileUrl) && (
+      {/* Hidden, not removed, so that a chosen photo outlasts retyping the name. */}
+      <View style={!isChanged && styles.hidden}>
         <DocumentField
           title={t('account.company.document')}
           help={t('account.company.documentHelp')}
           {...form.field('fileUrl')}
         />
-      )}
-    </Column>
+      </View>
+    </>
   );
 }
 
@@ -96,4 +99,7 @@ export function CompanyScreen() {
   );
 }
 
-const styles = StyleSheet.create({ withdraw: { alignSelf: 'flex-start', marginLeft: -4 } });
+const styles = StyleSheet.create({
+  withdraw: { alignSelf: 'flex-start', marginLeft: -SPACE.tight },
+  hidden: { display: 'none' },
+});

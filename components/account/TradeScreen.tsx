@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MarketsField, SpecialtiesField } from '@/components/joining/ProfileFields';
-import { Card } from '@/components/ui';
+import { TradeCards } from '@/components/joining/TradeCards';
 
 import { ProfileEditor } from './ProfileEditor';
 
@@ -9,16 +8,7 @@ export function TradeScreen() {
   const { t } = useTranslation();
   return (
     <ProfileEditor title={t('account.trade.title')}>
-      {(form) => (
-        <>
-          <Card>
-            <SpecialtiesField {...form.field('specialties')} />
-          </Card>
-          <Card>
-            <MarketsField {...form.field('markets')} />
-          </Card>
-        </>
-      )}
+      {({ field }) => <TradeCards specialties={field('specialties')} markets={field('markets')} />}
     </ProfileEditor>
   );
 }

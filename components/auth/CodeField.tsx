@@ -90,5 +90,7 @@ const useStyles = themedStyles((colours) => ({
     opacity: 0.02,
     color: 'transparent',
     fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
 }));

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Button, Row, Text } from '@/components/ui';
 
 /** The closing line of a sign-in screen: "New to Brifka? Create an account". */
@@ -11,7 +13,7 @@ export function OtherWayIn({
   onPress(): void;
 }) {
   return (
-    <Row wrap gap={0} style={{ justifyContent: 'center' }}>
+    <Row wrap gap={0} style={styles.line}>
       <Text variant="small" colour="secondary">
         {question}
       </Text>
@@ -19,3 +21,5 @@ export function OtherWayIn({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ line: { justifyContent: 'center' } });

@@ -9,7 +9,7 @@ import { useProfile } from '@/hooks/useMe';
 import { toast } from '@/utils/toast';
 
 import { DocumentField } from './DocumentField';
-import { MarketsField, SpecialtiesField } from './ProfileFields';
+import { TradeCards } from './TradeCards';
 
 interface ApplicationFormProps {
   kind: ApplicationKind;
@@ -35,10 +35,7 @@ export function ApplicationForm({ kind, earlier }: ApplicationFormProps) {
   return (
     <>
       {kind === 'seller' && (
-        <>
-          <SpecialtiesField {...form.field('specialties')} />
-          <MarketsField {...form.field('markets')} />
-        </>
+        <TradeCards specialties={form.field('specialties')} markets={form.field('markets')} />
       )}
       <DocumentField
         title={t(`joining.application.${kind}.document`)}

@@ -44,11 +44,11 @@ function OnboardingForm() {
       subtitle={t('joining.onboarding.subtitle')}
       heroContent={<JoiningProgress step="company" />}
     >
-      <DisplayNameField {...form.field('displayName')} />
-      <CompanyNameField {...form.field('companyName')} />
+      <DisplayNameField large {...form.field('displayName')} />
+      <CompanyNameField large {...form.field('companyName')} />
       <CompanyTypeField {...form.field('companyType')} />
-      <CountryField {...form.field('country')} />
-      <PhoneField country={form.values.country} {...form.field('phone')} />
+      <CountryField large {...form.field('country')} />
+      <PhoneField large country={form.values.country} {...form.field('phone')} />
       <Banner tone="danger" message={form.failure?.message} />
       <Button label={t('joining.continue')} busy={form.isSubmitting} onPress={form.submit} />
       <WayOut />

@@ -1,34 +1,26 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Chip,
-  Column,
-  Field,
-  MultiOptionField,
-  OptionField,
-  Row,
-  TextField,
-} from '@/components/ui';
-import { SPACE } from '@/constants/theme';
+import { Chip, Field, OptionField, Row, TextField } from '@/components/ui';
 import { COMPANY_TYPES, type CompanyType } from '@/domain/member';
 import { formatPhone, readPhone } from '@/domain/phone';
-import { SPECIES, type Species } from '@/domain/vocabulary';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
 /** What `form.field(name)` gives. */
-interface Bound<Value> {
+export interface Bound<Value> {
   value: Value;
   error?: string;
   onChange(value: Value): void;
 }
 
-function useCountryOptions() {
+type Sized<Value> = Bound<Value> & { large?: boolean };
+
+export function useCountryOptions() {
   const { countryOptions } = useVocabulary();
   return useMemo(() => countryOptions(), [countryOptions]);
 }
 
-export function DisplayNameField(field: Bound<string>) {
+export function DisplayNameField(field: Sized<string>) {
   const { t } = useTranslation();
   return (
     <TextField
@@ -41,7 +33,7 @@ export function DisplayNameField(field: Bound<string>) {
   );
 }
 
-export function CompanyNameField(field: Bound<string>) {
+export function CompanyNameField(field: Sized<string>) {
   const { t } = useTranslation();
   return (
     <TextField
@@ -78,7 +70,7 @@ export function CompanyTypeField({ value, error, onChange }: Bound<CompanyType |
   );
 }
 
-export function CountryField(field: Bound<string | null>) {
+export function CountryField(field: Sized<string | null>) {
   const { t } = useTranslation();
   return (
     <OptionField label={t('joining.fields.country')} options={useCountryOptions()} {...field} />
@@ -86,7 +78,7 @@ export function CountryField(field: Bound<string | null>) {
 }
 
 /** Echoes the number that it understood. */
-export function PhoneField({ country, ...field }: Bound<string> & { country: string | null }) {
+export function PhoneField({ country, ...field }: Sized<string> & { country: string | null }) {
   const { t } = useTranslation();
   const number = readPhone(field.value, country);
   const phone = number && formatPhone(number);
@@ -101,61 +93,6 @@ export function PhoneField({ country, ...field }: Bound<string> & { country: str
       icon="call-outline"
       inputMode="tel"
       autoComplete="tel"
-      {...field}
-    />
-  );
-}
-
-interface ChoicesProps<Value extends string> extends Bound<Value[]> {
-  label: string;
-  hint: string;
-  placeholder?: string;
-  options: { value: Value; label: string }[];
-}
-
-/** The closed field shows two lines at most, so every choice is also a chip that removes it. */
-function Choices<Value extends string>(field: ChoicesProps<Value>) {
-  const { t } = useTranslation();
-  const chosen = field.options.filter((option) => field.value.includes(option.value));
-  return (
-    <Column gap={SPACE.tight}>
-      <MultiOptionField {...field} />
-      <Row wrap>
-        {chosen.map(({ value, label }) => (
-          <Chip
-            key={value}
-            look="tinted"
-            label={label}
-            trailingIcon="close"
-            aria-label={t('common.remove', { name: label })}
-            onPress={() => field.onChange(field.value.filter((one) => one !== value))}
-          />
-        ))}
-      </Row>
-    </Column>
-  );
-}
-
-export function SpecialtiesField(field: Bound<Species[]>) {
-  const { t } = useTranslation();
-  return (
-    <Choices
-      label={t('joining.fields.specialties')}
-      hint={t('joining.fields.specialtiesHint')}
-      options={useVocabulary().options('species', SPECIES)}
-      {...field}
-    />
-  );
-}
-
-export function MarketsField(field: Bound<string[]>) {
-  const { t } = useTranslation();
-  return (
-    <Choices
-      label={t('joining.fields.markets')}
-      hint={t('joining.fields.marketsHint')}
-      placeholder={t('joining.fields.worldwide')}
-      options={useCountryOptions()}
       {...field}
     />
   );

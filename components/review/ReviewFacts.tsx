@@ -17,15 +17,15 @@ export function ReviewFacts({ review: { applicant, kind, reference } }: { review
   const { term, country } = useVocabulary();
 
   const specialties = applicant.specialties.map((species) => term('species', species)).join(', ');
-  const markets = applicant.markets.map(country).join(', ') || t('joining.fields.worldwide');
+  const markets = applicant.markets.map(country).join(', ') || t('review.facts.worldwide');
   const verifiedAs = `${applicant.companyName}, ${country(applicant.country)}`;
   const facts: [label: string, value: string | false | null][] = [
     [t('review.facts.verifiedAs'), kind === 'change' && verifiedAs],
     [t('review.facts.contact'), applicant.displayName],
     [t('review.facts.email'), applicant.email],
     [t('joining.fields.phone'), formatPhone(applicant.phone)],
-    [t('joining.fields.specialties'), kind === 'seller' && specialties],
-    [t('joining.fields.markets'), kind === 'seller' && markets],
+    [t('joining.specialties.title'), kind === 'seller' && specialties],
+    [t('joining.markets.title'), kind === 'seller' && markets],
     [t('review.facts.joined'), kind !== 'business' && format.date(applicant.createdAt)],
     [t('joining.fields.reference'), reference],
   ];

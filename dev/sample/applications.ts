@@ -5,8 +5,7 @@ import { countryName } from '@/domain/vocabulary';
 import { editProfile, saveProfile } from '@/server/features/account/profile';
 import { users } from '@/server/features/members/tables';
 import { decide } from '@/server/features/reviews/decisions';
-import { submitApplication } from '@/server/features/reviews/submissions';
-import { verificationDocs } from '@/server/features/reviews/tables';
+import { fileClaim, submitApplication } from '@/server/features/reviews/submissions';
 import { storeUpload } from '@/server/features/uploads/storage';
 import type { Context } from '@/server/platform/context';
 import { found } from '@/server/platform/refusal';
@@ -58,19 +57,17 @@ async function seedPastApprovals({ daysAgo }: Timeline, cast: Cast): Promise<voi
     ['unpaid', 'business', 2],
   ] as const;
   for (const [login, kind, days] of approvals) {
-    const [ctx, member] = [daysAgo(days), cast.login(login)];
-    await ctx.db.insert(verificationDocs).values({
+    const [ctx, member] = [daysAgo(days + 0.6), cast.login(login)];
+    const { id } = await fileClaim(ctx, {
       kind,
       profileId: member.id,
       companyName: member.companyName,
       country: member.country,
       fileUrl: await paperOf(ctx, member, kind),
+      reference: null,
       language: 'en',
-      status: 'approved',
-      submittedAt: daysAgo(days + 0.6).now(),
-      decidedBy: cast.login('reviewer').id,
-      decidedAt: ctx.now(),
     });
+    await decide(daysAgo(days), cast.login('reviewer').id, id, { decision: 'approved' });
   }
 }
 
