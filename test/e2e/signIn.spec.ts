@@ -1,6 +1,8 @@
+import { codeSentTo } from '@/test/support/joining';
 import { PASSWORD } from '@/test/support/members';
 
 import { expect, expectAccessible, shown, test } from './support/fixtures';
+import { press, typeIn } from './support/forms';
 
 test('a member signs in with a password and lands on Discover', async ({ market, openAs }) => {
   await (await market.seller()).publish({ carat: 3.04 });
@@ -37,4 +39,36 @@ test('a refused token returns the member to Welcome', async ({ openAs }) => {
   await expect
     .poll(() => page.evaluate(() => localStorage.getItem('brifka.session')))
     .not.toContain('expired');
+});
+
+test('a member signs in by code, and later resets their password', async ({ market, openAs }) => {
+  const { email } = await market.buyer();
+  const page = await openAs(null);
+  const sentCode = async () => {
+    await expect(page.getByRole('textbox', { name: '6-digit code' })).toBeFocused();
+    return codeSentTo(market, email);
+  };
+
+  await typeIn(page, 'Work email', email);
+  await press(page, 'Email me a code');
+  await expect(page).toHaveURL('/code');
+  await press(page, 'Email me a code');
+  const code = await sentCode();
+  await page.keyboard.type(code === '000000' ? '000001' : '000000');
+  await expect(shown(page, 'That code is wrong')).toBeVisible();
+  await expectAccessible(page);
+  await page.keyboard.type(code);
+  await expect(page).toHaveURL('/discover');
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await press(page, 'Sign out');
+  await press(page.getByRole('dialog'), 'Sign out');
+  await press(page, 'Forgot password?');
+  await typeIn(page, 'Work email', email);
+  await page.keyboard.press('Enter');
+  await page.keyboard.type(await sentCode());
+  await typeIn(page, 'New password', 'pigeon blood, no heat');
+  await press(page, 'Save and sign in');
+  await expect(page).toHaveURL('/discover');
+  await market.guest.post('/auth/login', { email, password: 'pigeon blood, no heat' });
 });
