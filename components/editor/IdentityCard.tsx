@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { SelectField, SwitchRow, Text, TextField } from '@/components/ui';
+import { isAmbiguousNumber } from '@/domain/numbers';
 import { claritiesOf, coloursOf, SHAPES, SPECIES, varietiesOf } from '@/domain/vocabulary';
+import { useFormat } from '@/hooks/useFormat';
 import { useStoneText } from '@/hooks/useStoneText';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
@@ -17,9 +19,10 @@ const andHeld = <Key,>(keys: readonly Key[], held: Key | null) =>
 
 export function IdentityCard({ editor: { form, preview } }: { editor: Editor }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { options } = useVocabulary();
   const lot = useStoneText().lot(preview);
-  const { species, variety, colour, clarity } = form.values;
+  const { species, variety, carat, colour, clarity } = form.values;
   const chosen = species ? [species] : [];
   const varieties = andHeld(varietiesOf(chosen), variety);
   return (
@@ -41,6 +44,7 @@ export function IdentityCard({ editor: { form, preview } }: { editor: Editor }) 
         <TextField
           label={t('stone.fields.carat')}
           suffix={t('common.caratUnit')}
+          hint={preview.carat && isAmbiguousNumber(carat) ? format.carat(preview.carat) : null}
           inputMode="decimal"
           {...form.field('carat')}
         />

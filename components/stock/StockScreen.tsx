@@ -132,7 +132,7 @@ function Stock({ lapsed }: { lapsed: boolean }) {
     >
       <PagedList
         key={`${status} ${q}`}
-        query={stock}
+        query={{ ...stock, refetch: () => Promise.all([stock.refetch(), counts.refetch()]) }}
         width="wide"
         windowSize={7}
         ListHeaderComponent={

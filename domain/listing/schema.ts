@@ -140,5 +140,5 @@ export const publishSchema = object({
 /** The fields that keep a listing from being stored as a draft, or from being published. */
 export function faultyFields(schema: Schema, listing: ListingFields): (keyof ListingFields)[] {
   const checked = check(schema, listing);
-  return checked.ok ? [] : (Object.keys(checked.problems) as (keyof ListingFields)[]);
+  return checked.ok ? [] : LISTING_FIELDS.filter((name) => name in checked.problems);
 }
