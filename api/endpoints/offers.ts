@@ -13,7 +13,7 @@ const offersApi = api.injectEndpoints({
   endpoints: (build) => ({
     incoming: build.infiniteQuery<
       Page<IncomingRequirement>,
-      { view: IncomingView; listingId?: string },
+      { view: IncomingView; inStock?: boolean; listingId?: string },
       Cursor
     >({
       infiniteQueryOptions: BY_CURSOR,

@@ -8,13 +8,16 @@ import { CompanyName } from '@/components/access/CompanyName';
 import { Badge, Card, Divider, Icon, Row, Text } from '@/components/ui';
 import { SPACE, type Tone } from '@/constants/theme';
 import type { RequirementStatus } from '@/domain/finder/statuses';
-import type { Requirement } from '@/domain/finder/types';
+import type { Requirement, RequirementFields } from '@/domain/finder/types';
+import type { Company } from '@/domain/member';
 import type { Instant } from '@/domain/wire';
 import { useRequirementText } from '@/hooks/useRequirementText';
 import { dotted } from '@/hooks/useStoneText';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { WantedGem } from './WantedGem';
+
+type Posted = RequirementFields & Pick<Requirement, 'status' | 'closesAt'>;
 
 const URGENT_DAYS = 3;
 
@@ -34,7 +37,7 @@ export function RequirementBadge({ status }: { status: RequirementStatus }) {
 }
 
 /** The days left while it is open, and how it ended after that. */
-export function TimeLeft({ requirement }: { requirement: Requirement }) {
+export function TimeLeft({ requirement }: { requirement: Posted }) {
   const { t } = useTranslation();
   if (requirement.status !== 'open') return <RequirementBadge status={requirement.status} />;
   const count = wholeDaysUntil(requirement.closesAt);
@@ -50,7 +53,7 @@ export function TimeLeft({ requirement }: { requirement: Requirement }) {
 }
 
 /** What every card of a requirement begins with: the stone, the budget and the time left. */
-export function RequirementBrief({ requirement }: { requirement: Requirement }) {
+export function RequirementBrief({ requirement }: { requirement: Posted }) {
   const { t } = useTranslation();
   const text = useRequirementText();
   const budget = text.budget(requirement);
@@ -76,6 +79,18 @@ export function RequirementBrief({ requirement }: { requirement: Requirement }) 
   );
 }
 
+export function BuyerLine({ buyer }: { buyer: Company }) {
+  const { country } = useVocabulary();
+  return (
+    <Row spread>
+      <CompanyName company={buyer} variant="small" weight="medium" numberOfLines={1} />
+      <Text variant="caption" colour="secondary" numberOfLines={1} style={styles.country}>
+        {country(buyer.country)}
+      </Text>
+    </Row>
+  );
+}
+
 interface RequirementCardProps {
   requirement: Requirement;
   unread?: boolean;
@@ -85,25 +100,17 @@ interface RequirementCardProps {
 
 /** A requirement in a seller's list. It opens the page on which they can respond. */
 export function RequirementCard({ requirement, unread, children }: RequirementCardProps) {
-  const { country } = useVocabulary();
   return (
     <Card unread={unread} onPress={() => router.push(`/seller/incoming/${requirement.id}`)}>
       <RequirementBrief requirement={requirement} />
       <Divider />
-      <Row spread>
-        <CompanyName
-          company={requirement.buyer}
-          variant="small"
-          weight="medium"
-          numberOfLines={1}
-        />
-        <Text variant="caption" colour="secondary">
-          {country(requirement.buyer.country)}
-        </Text>
-      </Row>
+      <BuyerLine buyer={requirement.buyer} />
       {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  country: { maxWidth: '45%', flexShrink: 0 },
+});

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Column, Icon, Row, Text } from '@/components/ui';
+import { Card, Column, Icon, IconButton, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { CRITERIA_LISTS, LIST_NAMES } from '@/domain/finder/criteria';
 import type { Requirement } from '@/domain/finder/types';
@@ -26,12 +27,19 @@ export function Remark({ text }: { text: string }) {
   );
 }
 
+interface RequirementFactsProps {
+  requirement: Requirement;
+  /** Starts with only its name and budget, to leave the room to what follows. */
+  folded: boolean;
+}
+
 /** All that a requirement says. A list that allows anything is left out. */
-export function RequirementFacts({ requirement }: { requirement: Requirement }) {
+export function RequirementFacts({ requirement, folded }: RequirementFactsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const text = useRequirementText();
+  const [showsAll, setShowsAll] = useState(!folded);
 
   const facts = [
     ...LIST_NAMES.map((list) => [
@@ -56,6 +64,14 @@ export function RequirementFacts({ requirement }: { requirement: Requirement }) 
             {requirement.status === 'open' && <TimeLeft requirement={requirement} />}
           </Row>
         </Column>
+        <IconButton
+          icon={showsAll ? 'chevron-up' : 'chevron-down'}
+          colour="brand"
+          size={22}
+          label={t(showsAll ? 'finder.detail.fold' : 'finder.detail.unfold')}
+          onPress={() => setShowsAll(!showsAll)}
+          style={styles.fold}
+        />
       </Row>
       <Row spread wrap style={styles.budget}>
         <Text variant="small" colour="secondary">
@@ -65,17 +81,19 @@ export function RequirementFacts({ requirement }: { requirement: Requirement }) 
           {text.budget(requirement) ?? t('finder.openBudget')}
         </Text>
       </Row>
-      <View style={styles.facts}>
-        {facts.map(([label, value]) => (
-          <View key={label} style={styles.fact}>
-            <Text variant="caption" colour="secondary">
-              {label}
-            </Text>
-            <Text variant="label">{value}</Text>
-          </View>
-        ))}
-      </View>
-      <Remark text={requirement.notes} />
+      {showsAll && (
+        <View style={styles.facts}>
+          {facts.map(([label, value]) => (
+            <View key={label} style={styles.fact}>
+              <Text variant="caption" colour="secondary">
+                {label}
+              </Text>
+              <Text variant="label">{value}</Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {showsAll && <Remark text={requirement.notes} />}
     </Card>
   );
 }
@@ -83,6 +101,7 @@ export function RequirementFacts({ requirement }: { requirement: Requirement }) 
 const useStyles = themedStyles((colours) => ({
   card: { borderRadius: RADIUS.feature },
   fill: { flex: 1 },
+  fold: { marginHorizontal: -SPACE.between },
   budget: {
     padding: SPACE.between,
     borderRadius: RADIUS.input,

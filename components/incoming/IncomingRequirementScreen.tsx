@@ -1,21 +1,49 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIncomingRequirementQuery, useMarkOpenedMutation } from '@/api/endpoints/offers';
 import { CompanyRow } from '@/components/finder/CompanyRow';
 import { RequirementFacts } from '@/components/finder/RequirementFacts';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { useReadNoticesAbout } from '@/components/notices/useReadNoticesAbout';
-import { Button, Card, QueryView, Screen, showableData } from '@/components/ui';
+import { Button, Card, IconButton, QueryView, Screen, showableData } from '@/components/ui';
+import type { Requirement } from '@/domain/finder/types';
 import { useFormat } from '@/hooks/useFormat';
 
 import { OwnMatches } from './OwnMatches';
 import { canRespond, respondLabel } from './respond/labels';
 import { SentOffer } from './SentOffer';
 
-export function IncomingRequirementScreen() {
+function BuyerCard({ requirement: { buyer, createdAt } }: { requirement: Requirement }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const [reporting, setReporting] = useState(false);
+  return (
+    <Card>
+      <CompanyRow
+        company={buyer}
+        when={format.moment(createdAt)}
+        trailing={
+          <IconButton
+            icon="flag-outline"
+            size={20}
+            colour="secondary"
+            label={t('moderation.sheet.user')}
+            onPress={() => setReporting(true)}
+          />
+        }
+      />
+      <ReportSheet
+        target={reporting ? { type: 'user', id: buyer.id } : null}
+        onClose={() => setReporting(false)}
+      />
+    </Card>
+  );
+}
+
+export function IncomingRequirementScreen() {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useIncomingRequirementQuery(id);
   const [markOpened] = useMarkOpenedMutation();
@@ -45,13 +73,11 @@ export function IncomingRequirementScreen() {
       <QueryView query={query}>
         {(requirement) => (
           <>
-            <Card>
-              <CompanyRow company={requirement.buyer} when={format.moment(requirement.createdAt)} />
-            </Card>
+            <BuyerCard requirement={requirement} />
+            <RequirementFacts requirement={requirement} folded={!!requirement.response} />
             {requirement.response && (
               <SentOffer offer={requirement.response} requirement={requirement} />
             )}
-            <RequirementFacts requirement={requirement} />
             {canRespond(requirement) && <OwnMatches requirement={requirement} />}
           </>
         )}

@@ -18,6 +18,7 @@ import {
   Text,
   UnderlineTabs,
 } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
 import { INCOMING_VIEWS, type IncomingRequirement, type IncomingView } from '@/domain/finder/types';
 import { useFormat } from '@/hooks/useFormat';
 import { useStoneText } from '@/hooks/useStoneText';
@@ -76,7 +77,23 @@ export function IncomingScreen() {
   const { t } = useTranslation();
   const { listingId } = useLocalSearchParams<{ listingId?: string }>();
   const [view, setView] = useState<IncomingView>('unanswered');
-  const query = useIncomingInfiniteQuery({ view, listingId });
+  const [inStock, setInStock] = useState(false);
+  const query = useIncomingInfiniteQuery({ view, inStock, listingId });
+
+  const reasonChips = view === 'unanswered' && (
+    <Row wrap role="radiogroup" aria-label={t('finder.incoming.title')}>
+      {[false, true].map((only) => (
+        <Chip
+          key={String(only)}
+          role="radio"
+          look="outlined"
+          label={t(only ? 'finder.incoming.inStock' : 'finder.incoming.all')}
+          selected={inStock === only}
+          onPress={() => setInStock(only)}
+        />
+      ))}
+    </Row>
+  );
 
   return (
     <Screen
@@ -99,7 +116,10 @@ export function IncomingScreen() {
       <PagedList
         key={view}
         query={query}
-        ListHeaderComponent={listingId ? <OneStoneChip listingId={listingId} /> : null}
+        ListHeaderComponent={
+          listingId ? <OneStoneChip listingId={listingId} /> : reasonChips || null
+        }
+        ListHeaderComponentStyle={styles.chips}
         renderItem={({ item }) => <IncomingCard requirement={item} />}
         empty={
           <EmptyState
@@ -118,4 +138,7 @@ export function IncomingScreen() {
   );
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  chips: { marginVertical: -SPACE.tight },
+});

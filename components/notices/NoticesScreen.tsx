@@ -12,6 +12,7 @@ import {
   Button,
   Card,
   EmptyState,
+  Icon,
   IconButton,
   IconCircle,
   PagedList,
@@ -19,13 +20,15 @@ import {
   Screen,
   Text,
 } from '@/components/ui';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, TONES } from '@/constants/theme';
 import type { Notice } from '@/domain/notice';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import { toast } from '@/utils/toast';
 
 import { useNoticeFace } from './useNoticeFace';
+
+const ICON_CIRCLE = 48;
 
 function NoticeCard({ notice, onRead }: { notice: Notice; onRead(): void }) {
   const { t } = useTranslation();
@@ -40,9 +43,13 @@ function NoticeCard({ notice, onRead }: { notice: Notice; onRead(): void }) {
 
   return (
     <Card unread={!notice.read} onPress={open} style={styles.card}>
-      <View style={styles.ring}>
-        <IconCircle name={icon} tone={tone} size={44} />
-      </View>
+      {notice.read ? (
+        <IconCircle name={icon} tone={tone} size={ICON_CIRCLE} />
+      ) : (
+        <View style={styles.disc}>
+          <Icon name={icon} size={ICON_CIRCLE / 2} colour={TONES[tone].text} />
+        </View>
+      )}
       <View style={styles.words}>
         <Text variant="label" weight={notice.read ? 'medium' : 'bold'}>
           {title}
@@ -117,8 +124,8 @@ export function NoticesScreen() {
 const useStyles = themedStyles((colours) => ({
   summary: { marginVertical: -SPACE.small },
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.between },
-  // Sets a purple circle apart from an unread card of the same tint.
-  ring: { padding: 2, borderRadius: RADIUS.round, backgroundColor: colours.card },
+  // A tinted circle would be lost on an unread card, which is tinted itself.
+  disc: { padding: ICON_CIRCLE / 4, borderRadius: RADIUS.round, backgroundColor: colours.card },
   words: { flex: 1, gap: 2 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colours.brand },
 }));

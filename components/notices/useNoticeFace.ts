@@ -35,8 +35,11 @@ export function useNoticeFace(): (notice: Notice) => NoticeFace {
         return {
           icon: notice.bySpecialty ? 'ribbon' : 'locate',
           tone: 'brand',
-          title: t(notice.bySpecialty ? 'notices.specialty' : 'notices.match'),
-          detail: dotted(wanted, name),
+          title: t('notices.wanted', { wanted }),
+          detail: dotted(
+            t(notice.bySpecialty ? 'finder.incoming.specialty' : 'notices.match'),
+            name,
+          ),
           href: `/seller/incoming/${notice.requirementId}`,
         };
       case 'response':

@@ -8,6 +8,7 @@ import { listings } from '@/server/features/listings/tables';
 import { suits } from '@/server/features/matching/rule';
 import { profiles } from '@/server/features/members/tables';
 import { notices } from '@/server/features/notifications/tables';
+import { openedRequirements } from '@/server/features/offers/tables';
 import type { Context } from '@/server/platform/context';
 import { found } from '@/server/platform/refusal';
 
@@ -19,7 +20,7 @@ import type { Timeline } from './timeline';
 import { inventWant } from './wants';
 
 const HISTORY_DAYS = 180;
-const POSTS_A_DAY = 3;
+const POSTS_A_DAY = 3.4;
 const MAIN_MARKETS = ['US', 'FR', 'GB', 'HK'];
 const OTHER_MARKETS = ['CH', 'JP', 'AE', 'DE'];
 
@@ -84,8 +85,10 @@ export async function seedRequirements(timeline: Timeline, cast: Cast): Promise<
   await topUpRequirements(timeline);
   await seedOffers(timeline, cast);
   const { db, now } = timeline.daysAgo(0);
-  await db
-    .update(notices)
-    .set({ readAt: now() })
-    .where(lt(notices.createdAt, subHours(now(), 36)));
+  const lastVisit = subHours(now(), 36);
+  await db.update(notices).set({ readAt: now() }).where(lt(notices.createdAt, lastVisit));
+  await db.execute(sql`
+    insert into ${openedRequirements} (seller_id, requirement_id)
+    select ${cast.login('seller').id}, id from ${requirements}
+    where ${lt(requirements.createdAt, lastVisit)}`);
 }

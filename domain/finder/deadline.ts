@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
+import { parseISO, type ParseISOOptions } from 'date-fns/parseISO';
 
 import { LIMITS } from '../limits';
 import type { PlainDate } from '../wire';
@@ -10,6 +10,10 @@ import type { PlainDate } from '../wire';
 export const dayOf = (moment: Date): PlainDate => formatISO(moment, { representation: 'date' });
 
 export const daysAfter = (day: PlainDate, days: number) => dayOf(addDays(parseISO(day), days));
+
+/** The midnight that ends a day, on this device unless `options` names a time zone. */
+export const endOfDay = (day: PlainDate, options?: ParseISOOptions) =>
+  new Date(+parseISO(daysAfter(day, 1), options));
 
 export const latestDeadline = (today: PlainDate) => daysAfter(today, LIMITS.deadlineDays);
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useOffersInfiniteQuery } from '@/api/endpoints/offers';
 import { Column, EmptyState, PagedList, Segmented } from '@/components/ui';
 import { lowestPerCarat, OFFER_SORTS, sortOffers, type OfferSort } from '@/domain/finder/comparing';
-import type { Requirement } from '@/domain/finder/types';
+import type { OwnRequirement } from '@/domain/finder/types';
 
 import { RequirementFacts } from '../RequirementFacts';
 import { ReceivedOffer } from './ReceivedOffer';
 
 interface ReceivedOffersProps {
-  requirement: Requirement;
+  requirement: OwnRequirement;
   stoneCount: number;
   onSeeStones(): void;
 }
@@ -50,7 +50,7 @@ export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: Receive
       }}
       ListHeaderComponent={
         <Column>
-          <RequirementFacts requirement={requirement} />
+          <RequirementFacts requirement={requirement} folded={requirement.responseCount > 0} />
           {offers.length > 1 && (
             <Segmented
               label={t('finder.detail.sort.label')}

@@ -6,15 +6,18 @@ import { useTranslation } from 'react-i18next';
 
 import { usePostRequirementMutation } from '@/api/endpoints/finder';
 import { asFailure } from '@/api/failure';
+import { FormScroller } from '@/components/editor/FormScroller';
 import { Banner, Button, Screen, useLeaveGuard } from '@/components/ui';
 import { requirementSchema } from '@/domain/finder/schema';
 import type { RequirementFields } from '@/domain/finder/types';
+import { check } from '@/domain/validation';
 import type { Species } from '@/domain/vocabulary';
 import { useForm } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';
 import { toast } from '@/utils/toast';
 
 import { LiveCount } from './LiveCount';
+import { Preview } from './Preview';
 import { StoneFields } from './StoneFields';
 import { TermsFields } from './TermsFields';
 import { startingValues, today, withNumbers } from './values';
@@ -42,26 +45,25 @@ export function RequirementForm({ given, intro, searchedSpecies = [] }: Requirem
     router.replace(`/finder/${id}`);
   }
 
+  const schema = requirementSchema(today());
   const form = useForm({
     initialValues: startingValues(given, format),
-    schema: requirementSchema(today()),
+    schema,
     toInput: (values) => withNumbers(values, format),
     onSubmit: submit,
   });
   const { leaveSheet, allowLeaving } = useLeaveGuard(form.dirty);
-  const wasStopped = form.submitCount > 0 && !form.isValid;
+  const checked = check(schema, withNumbers(form.values, format));
 
   return (
     <Screen
       title={t('finder.form.title')}
       back="/finder"
+      scroll={false}
       footer={
         <>
-          {wasStopped || form.failure ? (
-            <Banner
-              tone="danger"
-              message={wasStopped ? t('refusals.invalid') : form.failure?.message}
-            />
+          {form.failure ? (
+            <Banner tone="danger" message={form.failure.message} />
           ) : (
             <LiveCount values={form.values} />
           )}
@@ -75,9 +77,16 @@ export function RequirementForm({ given, intro, searchedSpecies = [] }: Requirem
         </>
       }
     >
-      <Banner message={intro} icon="sparkles" />
-      <StoneFields form={form} searchedSpecies={searchedSpecies} />
-      <TermsFields form={form} />
+      <FormScroller
+        faults={checked.ok ? [] : Object.keys(checked.problems)}
+        attempts={form.submitCount}
+        frozen={form.isSubmitting}
+      >
+        <Banner message={intro} />
+        <StoneFields form={form} searchedSpecies={searchedSpecies} />
+        <TermsFields form={form} />
+        {checked.ok && <Preview fields={checked.value} />}
+      </FormScroller>
       {leaveSheet}
     </Screen>
   );

@@ -1,128 +1,151 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RangeSlider } from '@/components/discover/filters/RangeSlider';
+import { FieldRow, FormCard } from '@/components/editor/FormCard';
 import { ColourSwatch } from '@/components/stone/ColourSwatch';
-import { ShapeIcon } from '@/components/stone/ShapeIcon';
 import {
-  Card,
   Chip,
+  Column,
   MultiOptionField,
   Row,
-  Section,
   SelectField,
   SwitchRow,
   TextField,
 } from '@/components/ui';
 import { CRITERIA_LISTS, optionsOf, type CriteriaList } from '@/domain/finder/criteria';
-import { SPECIES, type Colour, type Shape, type Species } from '@/domain/vocabulary';
+import { CARAT_STOPS } from '@/domain/search/filters';
+import { SPECIES, type Colour, type Species } from '@/domain/vocabulary';
 import { useFilterLabels } from '@/hooks/useFilterLabels';
 import type { Form } from '@/hooks/useForm';
+import { useFormat } from '@/hooks/useFormat';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
-import { ChipsField } from './ChipsField';
-import { FieldPair } from './FieldPair';
+import { ChipsField, ShapesField } from './ChoiceFields';
 import { withSpecies, type RequirementValues } from './values';
 
 const MOST_ASKED_FOR = SPECIES.slice(0, 6);
 
-interface StoneFieldsProps {
-  form: Form<RequirementValues>;
-  searchedSpecies: Species[];
-}
+type FieldsProps = { form: Form<RequirementValues> };
 
-export function StoneFields({ form, searchedSpecies }: StoneFieldsProps) {
+function useListField({ values, field }: Form<RequirementValues>) {
   const { t } = useTranslation();
   const vocabulary = useVocabulary();
-  const labels = useFilterLabels();
+  const { choice } = useFilterLabels();
   const countries = useMemo(() => vocabulary.countryOptions(), [vocabulary]);
+
+  return (list: CriteriaList) => {
+    const filter = CRITERIA_LISTS[list];
+    const props = {
+      ...field(list),
+      label: t(`stone.fields.${filter}`),
+      placeholder: t('common.any'),
+    };
+    if (filter === 'origin' || filter === 'market') return { ...props, options: countries };
+    // Whatever a search brought along stays in view, even before there is a species for it.
+    const offered = new Set([
+      ...optionsOf(list, values.species ? [values.species] : []),
+      ...values[list],
+    ]);
+    return {
+      ...props,
+      options: [...offered].map((value) => ({ value, label: choice(filter, value) })),
+    };
+  };
+}
+
+function SpeciesField({ form, searched }: FieldsProps & { searched: Species[] }) {
+  const { t } = useTranslation();
+  const { options } = useVocabulary();
   const { species } = form.values;
-  const mustNarrow = !species && searchedSpecies.length > 1;
-  const chooseSpecies = (chosen: Species | null) =>
-    void form.setValues(withSpecies(form.values, chosen));
+  const mustNarrow = !species && searched.length > 1;
+  const choose = (chosen: Species | null) => void form.setValues(withSpecies(form.values, chosen));
+  return (
+    <Column gap={6}>
+      <SelectField
+        {...form.field('species')}
+        label={t('stone.fields.species')}
+        hint={mustNarrow ? t('finder.form.oneSpecies') : null}
+        options={options('species', SPECIES)}
+        onChange={choose}
+      />
+      {!species && (
+        <Row wrap>
+          {options('species', mustNarrow ? searched : MOST_ASKED_FOR).map(({ value, label }) => (
+            <Chip key={value} look="tinted" label={label} onPress={() => choose(value)} />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
 
-  const listField = (list: CriteriaList) => ({
-    ...form.field(list),
-    label: t(`stone.fields.${CRITERIA_LISTS[list]}`),
-    placeholder: t('common.any'),
-  });
-
-  /** Whatever a search brought along stays in view, even before there is a species for it. */
-  function termsField(list: CriteriaList) {
-    const offered = new Set([...optionsOf(list, species ? [species] : []), ...form.values[list]]);
-    const options = [...offered].map((value) => ({
-      value,
-      label: labels.choice(CRITERIA_LISTS[list], value),
-    }));
-    return { ...listField(list), options };
-  }
-
-  const weight = {
+function WeightFields({ form }: FieldsProps) {
+  const { t } = useTranslation();
+  const { fromField, toField } = useFormat();
+  const typed = {
     inputMode: 'decimal',
     suffix: t('common.caratUnit'),
     placeholder: t('common.any'),
   } as const;
-  const varieties = termsField('varieties');
+  return (
+    <Column gap={0}>
+      <FieldRow names={['caratMin', 'caratMax']} least={110}>
+        <TextField label={t('finder.form.caratMin')} {...typed} {...form.field('caratMin')} />
+        <TextField label={t('finder.form.caratMax')} {...typed} {...form.field('caratMax')} />
+      </FieldRow>
+      <RangeSlider
+        name={t('stone.fields.carat')}
+        stops={CARAT_STOPS}
+        min={fromField(form.values.caratMin) || undefined}
+        max={fromField(form.values.caratMax) || undefined}
+        onChange={({ min, max }) =>
+          form.setValues({ ...form.values, caratMin: toField(min), caratMax: toField(max) })
+        }
+      />
+    </Column>
+  );
+}
 
+export function StoneFields({
+  form,
+  searchedSpecies,
+}: FieldsProps & { searchedSpecies: Species[] }) {
+  const { t } = useTranslation();
+  const listField = useListField(form);
+  const varieties = listField('varieties');
   return (
     <>
-      <Card>
-        <SelectField
-          {...form.field('species')}
-          label={t('stone.fields.species')}
-          hint={mustNarrow ? t('finder.form.oneSpecies') : null}
-          options={vocabulary.options('species', SPECIES)}
-          onChange={chooseSpecies}
-        />
-        {!species && (
-          <Row wrap>
-            {vocabulary
-              .options('species', mustNarrow ? searchedSpecies : MOST_ASKED_FOR)
-              .map(({ value, label }) => (
-                <Chip
-                  key={value}
-                  look="tinted"
-                  label={label}
-                  onPress={() => chooseSpecies(value)}
-                />
-              ))}
-          </Row>
-        )}
-        {varieties.options.length > 0 && <ChipsField optional {...varieties} />}
-        <FieldPair>
-          <TextField label={t('finder.form.caratMin')} {...weight} {...form.field('caratMin')} />
-          <TextField label={t('finder.form.caratMax')} {...weight} {...form.field('caratMax')} />
-        </FieldPair>
-        <ChipsField
-          optional
-          {...termsField('shapes')}
-          pictureOf={(shape, selected) => (
-            <ShapeIcon shape={shape as Shape} size={20} colour={selected ? 'onBrand' : 'brand'} />
-          )}
-        />
-        <ChipsField
-          optional
-          {...termsField('colours')}
-          pictureOf={(colour) => <ColourSwatch colour={colour as Colour} />}
-        />
-      </Card>
-      <Section title={t('finder.form.quality')}>
-        <Card>
-          <ChipsField optional {...termsField('treatments')} />
-          <FieldPair>
-            <MultiOptionField {...termsField('clarities')} />
-            <MultiOptionField {...termsField('certLabs')} />
-          </FieldPair>
-          <FieldPair>
-            <MultiOptionField {...listField('origins')} options={countries} />
-            <MultiOptionField {...listField('markets')} options={countries} />
-          </FieldPair>
-          <SwitchRow
-            label={t('common.labGrown')}
-            hint={t('finder.form.labGrownHint')}
-            {...form.field('labGrown')}
+      <FormCard icon="diamond" title={t('finder.stone')}>
+        <FieldRow names={['species', 'varieties']}>
+          <SpeciesField form={form} searched={searchedSpecies} />
+        </FieldRow>
+        {varieties.options.length > 0 && <ChipsField {...varieties} />}
+        <WeightFields form={form} />
+        <ShapesField {...listField('shapes')} />
+        <FieldRow names={['colours']}>
+          <ChipsField
+            {...listField('colours')}
+            pictureOf={(colour) => <ColourSwatch colour={colour as Colour} />}
           />
-        </Card>
-      </Section>
+        </FieldRow>
+      </FormCard>
+      <FormCard icon="earth" title={t('finder.form.quality')}>
+        <ChipsField {...listField('treatments')} />
+        <FieldRow names={['clarities', 'certLabs']}>
+          <MultiOptionField {...listField('clarities')} />
+          <MultiOptionField {...listField('certLabs')} />
+        </FieldRow>
+        <FieldRow names={['origins', 'markets']}>
+          <MultiOptionField {...listField('origins')} />
+          <MultiOptionField {...listField('markets')} />
+        </FieldRow>
+        <SwitchRow
+          label={t('common.labGrown')}
+          hint={t('finder.form.labGrownHint')}
+          {...form.field('labGrown')}
+        />
+      </FormCard>
     </>
   );
 }

@@ -1,39 +1,51 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Section, Text, TextField } from '@/components/ui';
+import { FieldRow, FormCard } from '@/components/editor/FormCard';
+import { Text, TextField } from '@/components/ui';
 import type { Form } from '@/hooks/useForm';
+import { useFormat } from '@/hooks/useFormat';
 
+import { CurrencyField } from './CurrencyField';
 import { DeadlineField } from './DeadlineField';
-import { FieldPair } from './FieldPair';
-import { AmountField, CurrencyField } from './MoneyFields';
 import type { RequirementValues } from './values';
+
+const BUDGETS = ['budgetMin', 'budgetMax'] as const;
 
 export function TermsFields({ form }: { form: Form<RequirementValues> }) {
   const { t } = useTranslation();
-  const budget = { currency: form.values.currency, placeholder: t('common.any') };
+  const format = useFormat();
+
+  // "12,500" is not the same sum everywhere, so the field says what it understood.
+  function understood(typed: string) {
+    const amount = format.fromField(typed);
+    return amount ? format.money(amount, form.values.currency) : null;
+  }
+
   return (
-    <Section title={t('finder.form.terms')}>
-      <Card>
-        <FieldPair>
-          <TextField label={t('finder.quantity')} inputMode="numeric" {...form.field('quantity')} />
-          <CurrencyField {...form.field('currency')} />
-        </FieldPair>
-        <FieldPair>
-          <AmountField
-            label={t('finder.form.budgetMin')}
-            {...budget}
-            {...form.field('budgetMin')}
+    <FormCard icon="pricetag" title={t('finder.form.terms')}>
+      <FieldRow names={['quantity', 'currency']} least={110}>
+        <TextField label={t('finder.quantity')} inputMode="numeric" {...form.field('quantity')} />
+        <CurrencyField {...form.field('currency')} />
+      </FieldRow>
+      <FieldRow names={[...BUDGETS]} least={110}>
+        {BUDGETS.map((name) => (
+          <TextField
+            key={name}
+            label={t(`finder.form.${name}`)}
+            inputMode="decimal"
+            placeholder={t('common.any')}
+            hint={understood(form.values[name])}
+            {...form.field(name)}
           />
-          <AmountField
-            label={t('finder.form.budgetMax')}
-            {...budget}
-            {...form.field('budgetMax')}
-          />
-        </FieldPair>
-        <Text variant="caption" colour="secondary">
-          {t('finder.form.totalsHint')}
-        </Text>
+        ))}
+      </FieldRow>
+      <Text variant="caption" colour="secondary">
+        {t('finder.form.totalsHint')}
+      </Text>
+      <FieldRow names={['deadline']}>
         <DeadlineField {...form.field('deadline')} />
+      </FieldRow>
+      <FieldRow names={['notes']}>
         <TextField
           optional
           multiline
@@ -41,7 +53,7 @@ export function TermsFields({ form }: { form: Form<RequirementValues> }) {
           placeholder={t('finder.form.notesPlaceholder')}
           {...form.field('notes')}
         />
-      </Card>
-    </Section>
+      </FieldRow>
+    </FormCard>
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRespondMutation } from '@/api/endpoints/offers';
-import { FieldPair } from '@/components/finder/form/FieldPair';
-import { CurrencyField } from '@/components/finder/form/MoneyFields';
+import { FieldRow, FormCard } from '@/components/editor/FormCard';
+import { FormScroller } from '@/components/editor/FormScroller';
+import { CurrencyField } from '@/components/finder/form/CurrencyField';
 import { BudgetBadge } from '@/components/finder/OfferTerms';
 import { RequirementBrief } from '@/components/finder/RequirementCard';
 import {
@@ -14,7 +15,6 @@ import {
   goBack,
   Row,
   Screen,
-  Section,
   Text,
   TextField,
   useLeaveGuard,
@@ -136,13 +136,17 @@ export function OfferForm({ requirement, picked }: OfferFormProps) {
         </>
       }
     >
-      <Card>
-        <RequirementBrief requirement={requirement} />
-      </Card>
-      <StoneChoice requirementId={id} value={stone} onChange={choose} />
-      <Section title={t('finder.respond.yourOffer')}>
+      <FormScroller
+        faults={Object.keys(form.errors)}
+        attempts={form.isSubmitting ? 0 : form.submitCount}
+        frozen={form.isSubmitting}
+      >
         <Card>
-          <FieldPair>
+          <RequirementBrief requirement={requirement} />
+        </Card>
+        <StoneChoice requirementId={id} value={stone} onChange={choose} />
+        <FormCard icon="pricetag" title={t('finder.respond.yourOffer')}>
+          <FieldRow names={['offeredPrice', 'carat', 'note']} least={110}>
             <TextField
               label={t('stone.fields.price')}
               inputMode="decimal"
@@ -152,7 +156,7 @@ export function OfferForm({ requirement, picked }: OfferFormProps) {
               {...form.field('offeredPrice')}
             />
             <CurrencyField {...form.field('currency')} />
-          </FieldPair>
+          </FieldRow>
           {!stone && (
             <TextField
               optional
@@ -175,8 +179,8 @@ export function OfferForm({ requirement, picked }: OfferFormProps) {
             placeholder={t('finder.respond.notePlaceholder')}
             {...form.field('note')}
           />
-        </Card>
-      </Section>
+        </FormCard>
+      </FormScroller>
       {leaveSheet}
     </Screen>
   );

@@ -4,15 +4,14 @@ import { View } from 'react-native';
 
 import { useMatchingStonesInfiniteQuery } from '@/api/endpoints/finder';
 import { useStockInfiniteQuery } from '@/api/endpoints/listings';
+import { FormCard } from '@/components/editor/FormCard';
 import { StoneRow } from '@/components/stone/StoneRow';
 import {
   Button,
-  Card,
   Column,
   EmptyState,
   Icon,
   PagedList,
-  Section,
   Sheet,
   Text,
   TextField,
@@ -73,11 +72,11 @@ function StockSearch({ onPick }: { onPick(stone: Listing): void }) {
       <PagedList
         query={query}
         renderItem={({ item }) => (
-          <Card onPress={() => onPick(item)} style={styles.choice}>
+          <Touchable onPress={() => onPick(item)} style={styles.choice}>
             <View style={styles.fill}>
               <StoneRow stone={item} />
             </View>
-          </Card>
+          </Touchable>
         )}
         empty={
           <EmptyState
@@ -115,19 +114,8 @@ export function StoneChoice({ requirementId, value, onChange }: StoneChoiceProps
   }
 
   return (
-    <Section
-      title={t('finder.respond.stone')}
-      action={
-        <Button
-          compact
-          variant="plain"
-          icon="search"
-          label={t('finder.respond.allStock')}
-          onPress={() => setSearching(true)}
-        />
-      }
-    >
-      <Column gap={SPACE.small} role="radiogroup" aria-label={t('finder.respond.stone')}>
+    <FormCard icon="diamond" title={t('finder.stone')}>
+      <Column gap={SPACE.small} role="radiogroup" aria-label={t('finder.stone')}>
         {stones.map((stone) => (
           <Choice key={stone.id} chosen={stone.id === value?.id} onPress={() => onChange(stone)}>
             <StoneRow stone={stone} />
@@ -140,6 +128,13 @@ export function StoneChoice({ requirementId, value, onChange }: StoneChoiceProps
           </Text>
         </Choice>
       </Column>
+      <Button
+        compact
+        variant="tinted"
+        icon="search"
+        label={t('finder.respond.allStock')}
+        onPress={() => setSearching(true)}
+      />
       <Sheet
         tall
         visible={searching}
@@ -149,7 +144,7 @@ export function StoneChoice({ requirementId, value, onChange }: StoneChoiceProps
       >
         <StockSearch onPick={pick} />
       </Sheet>
-    </Section>
+    </FormCard>
   );
 }
 

@@ -5,6 +5,7 @@ import type { Context } from '@/server/platform/context';
 import { transaction } from '@/server/platform/database';
 import { found, Refusal } from '@/server/platform/refusal';
 
+import { isOpen } from './open';
 import { statusAt } from './reading';
 import { requirements } from './tables';
 
@@ -22,6 +23,14 @@ export function endRequirement(
       throw new Refusal(409, 'finder.refusals.requirement_ended');
     await tx.db.update(requirements).set({ status }).where(own);
   });
+}
+
+/** For a member who has lost their approval, whose requirements must stop reaching sellers. */
+export async function closeRequirementsOf(tx: Context, buyerId: string): Promise<void> {
+  await tx.db
+    .update(requirements)
+    .set({ status: 'closed' })
+    .where(and(eq(requirements.buyerId, buyerId), isOpen(tx)));
 }
 
 /** Takes every deadline that has passed, however long ago, so a missed or a second run is harmless. */

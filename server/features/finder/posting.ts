@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { tz, TZDate } from '@date-fns/tz';
-import { parseISO } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 
-import { dayOf, daysAfter } from '@/domain/finder/deadline';
+import { dayOf, endOfDay } from '@/domain/finder/deadline';
 import { requirementSchema } from '@/domain/finder/schema';
 import { LIMITS } from '@/domain/limits';
 import { object, problem, text, uuid } from '@/domain/validation';
@@ -37,7 +36,7 @@ const envelopeSchema = object({
 function readPost(input: object, now: Date) {
   const { id, timeZone } = parse(envelopeSchema, input);
   const fields = parse(requirementSchema(dayOf(new TZDate(now, timeZone))), input);
-  const closesAt = new Date(+parseISO(daysAfter(fields.deadline, 1), { in: tz(timeZone) }));
+  const closesAt = endOfDay(fields.deadline, { in: tz(timeZone) });
   return { ...fields, id, timeZone, closesAt };
 }
 
