@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CRITERIA_LISTS, type CriteriaList } from '@/domain/finder/criteria';
 import type { Criteria, RequirementFields, RequirementName } from '@/domain/finder/types';
+import type { Company } from '@/domain/member';
 import { MAX_CARAT, MIN_CARAT } from '@/domain/vocabulary';
 
 import { useFilterLabels } from './useFilterLabels';
@@ -13,7 +14,7 @@ import { useVocabulary } from './useVocabulary';
 export function useRequirementText() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { term } = useVocabulary();
+  const { term, country } = useVocabulary();
   const { choice } = useFilterLabels();
 
   const weight = ({ caratMin, caratMax }: RequirementName) =>
@@ -57,5 +58,8 @@ export function useRequirementText() {
       if (min && max) return min === max ? max : `${min}–${max}`;
       return max ? t('finder.budgetUpTo', { max }) : min && t('finder.budgetFrom', { min });
     },
+    /** "Jewelry house · France" */
+    company: (company: Company) =>
+      dotted(term('companyType', company.companyType), country(company.country)),
   };
 }

@@ -5,8 +5,8 @@ import { CompanyName } from '@/components/access/CompanyName';
 import { Avatar, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { Company } from '@/domain/member';
+import { useRequirementText } from '@/hooks/useRequirementText';
 import { dotted } from '@/hooks/useStoneText';
-import { useVocabulary } from '@/hooks/useVocabulary';
 
 interface CompanyRowProps {
   company: Company;
@@ -17,14 +17,14 @@ interface CompanyRowProps {
 
 /** The other side of a requirement. */
 export function CompanyRow({ company, when, trailing }: CompanyRowProps) {
-  const { term, country } = useVocabulary();
+  const text = useRequirementText();
   return (
     <Row gap={SPACE.between}>
       <Avatar name={company.companyName} />
       <View style={styles.fill}>
         <CompanyName company={company} />
         <Text variant="caption" colour="secondary">
-          {dotted(term('companyType', company.companyType), country(company.country), when)}
+          {dotted(text.company(company), when)}
         </Text>
       </View>
       {!!trailing && <View>{trailing}</View>}
