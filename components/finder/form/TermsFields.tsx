@@ -3,24 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow, FormCard } from '@/components/editor/FormCard';
 import { Text, TextField } from '@/components/ui';
 import type { Form } from '@/hooks/useForm';
-import { useFormat } from '@/hooks/useFormat';
 
-import { CurrencyField } from './CurrencyField';
 import { DeadlineField } from './DeadlineField';
+import { AmountField, CurrencyField } from './MoneyFields';
 import type { RequirementValues } from './values';
 
 const BUDGETS = ['budgetMin', 'budgetMax'] as const;
 
 export function TermsFields({ form }: { form: Form<RequirementValues> }) {
   const { t } = useTranslation();
-  const format = useFormat();
-
-  // "12,500" is not the same sum everywhere, so the field says what it understood.
-  function understood(typed: string) {
-    const amount = format.fromField(typed);
-    return amount ? format.money(amount, form.values.currency) : null;
-  }
-
   return (
     <FormCard icon="pricetag" title={t('finder.form.terms')}>
       <FieldRow names={['quantity', 'currency']} least={110}>
@@ -29,12 +20,11 @@ export function TermsFields({ form }: { form: Form<RequirementValues> }) {
       </FieldRow>
       <FieldRow names={[...BUDGETS]} least={110}>
         {BUDGETS.map((name) => (
-          <TextField
+          <AmountField
             key={name}
             label={t(`finder.form.${name}`)}
-            inputMode="decimal"
             placeholder={t('common.any')}
-            hint={understood(form.values[name])}
+            currency={form.values.currency}
             {...form.field(name)}
           />
         ))}

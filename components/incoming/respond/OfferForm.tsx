@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useRespondMutation } from '@/api/endpoints/offers';
 import { FieldRow, FormCard } from '@/components/editor/FormCard';
 import { FormScroller } from '@/components/editor/FormScroller';
-import { CurrencyField } from '@/components/finder/form/CurrencyField';
+import { CurrencyField } from '@/components/finder/form/MoneyFields';
 import { BudgetBadge } from '@/components/finder/OfferTerms';
 import { RequirementBrief } from '@/components/finder/RequirementCard';
 import {

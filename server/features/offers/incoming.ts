@@ -9,9 +9,10 @@ import { isOpen } from '@/server/features/finder/open';
 import { presentRequirement, requirementColumns } from '@/server/features/finder/reading';
 import { requirements } from '@/server/features/finder/tables';
 import { listings } from '@/server/features/listings/tables';
-import { isMatch } from '@/server/features/matching/rule';
+import { fromOwnMatches, isInStock } from '@/server/features/matching/rule';
 import { coverPhoto, PREVIEW_PHOTOS } from '@/server/features/matching/stones';
 import { profiles } from '@/server/features/members/tables';
+import { favouringIndexes } from '@/server/features/search/planner';
 import type { Context } from '@/server/platform/context';
 import { newestFirst } from '@/server/platform/paging';
 import { found, parse } from '@/server/platform/refusal';
@@ -22,9 +23,6 @@ import { openedRequirements, responses } from './tables';
 type Seller = Pick<Profile, 'id' | 'specialties'>;
 
 const filterSchema = object({ view: keyOf(INCOMING_VIEWS), inStock: boolean(), listingId: uuid() });
-
-const fromOwnMatches = (ctx: Context, sellerId: string, which?: SQL) =>
-  sql`from ${listings} where ${and(eq(listings.sellerId, sellerId), isMatch(ctx), which)}`;
 
 /** Other members' requirements, each beside this seller's response if there is one. */
 function selectForSeller(ctx: Context, sellerId: string, which?: SQL) {
@@ -81,21 +79,25 @@ export async function listIncoming(
   query: unknown,
 ): Promise<Page<IncomingRequirement>> {
   const { view, inStock, listingId } = parse(filterSchema, query);
-  const stocked = (which?: SQL) => sql`exists (select ${fromOwnMatches(ctx, seller.id, which)})`;
-  const forStone = listingId ? stocked(eq(listings.id, listingId)) : undefined;
+  const forStone = listingId ? isInStock(ctx, seller.id, eq(listings.id, listingId)) : undefined;
   const bySpecialty = inStock ? undefined : inArray(requirements.species, seller.specialties);
-  const relevant = forStone ?? or(bySpecialty, stocked());
+  const relevant = forStone ?? or(bySpecialty, isInStock(ctx, seller.id));
 
   // Answered ones stay after they end, so that the outcome can be seen.
   const [which, since] =
     view === 'answered'
       ? [and(eq(responses.sellerId, seller.id), forStone), responses.updatedAt]
-      : [and(isOpen(ctx), view && isNull(responses.id), relevant), requirements.createdAt];
+      : [
+          and(isOpen(ctx), view && isNull(responses.requirementId), relevant),
+          requirements.createdAt,
+        ];
 
   const page = newestFirst(query, since, requirements.id);
-  const rows = await selectForSeller(ctx, seller.id, and(which, page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.fetch);
+  const rows = await favouringIndexes(ctx, (tx) =>
+    selectForSeller(tx, seller.id, and(which, page.where))
+      .orderBy(...page.orderBy)
+      .limit(page.fetch),
+  );
   const { items, nextCursor } = page.toPage(
     rows,
     ({ row, answeredAt }) => [(view === 'answered' && answeredAt) || row.createdAt, row.id],

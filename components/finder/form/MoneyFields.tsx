@@ -1,9 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { OptionField, type TextFieldProps } from '@/components/ui';
+import { OptionField, TextField, type TextFieldProps } from '@/components/ui';
 import { CURRENCIES } from '@/domain/money';
+import { useFormat } from '@/hooks/useFormat';
 
 const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
+
+/** Echoes the amount that it understood, since "12,500" is not the same sum everywhere. */
+export function AmountField({ currency, ...field }: TextFieldProps & { currency: string }) {
+  const format = useFormat();
+  const amount = format.fromField(field.value);
+  return (
+    <TextField
+      inputMode="decimal"
+      hint={amount ? format.money(amount, currency) : null}
+      {...field}
+    />
+  );
+}
 
 export function CurrencyField({
   value,
