@@ -17,6 +17,8 @@ import type {
 
 import { api, BY_CURSOR, callServer, type Cursor } from '../client';
 
+type Limited<Query> = Query & { limit?: number };
+
 const providesTags = ['Analytics'] as const;
 // What rests on requirements also changes when one arrives, closes or is answered.
 const withRequirements = ['Analytics', 'Incoming'] as const;
@@ -39,7 +41,7 @@ const analyticsApi = api.injectEndpoints({
       query: () => ({ path: '/analytics/awaiting' }),
       providesTags: withRequirements,
     }),
-    rankedStones: build.infiniteQuery<RankedPage, RankingQuery, Cursor>({
+    rankedStones: build.infiniteQuery<RankedPage, Limited<RankingQuery>, Cursor>({
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         path: '/analytics/listings',
@@ -55,7 +57,7 @@ const analyticsApi = api.injectEndpoints({
       query: (params) => ({ path: '/analytics/demand', params }),
       providesTags: withRequirements,
     }),
-    wanted: build.infiniteQuery<WantedPage, WantedQuery & { limit?: number }, Cursor>({
+    wanted: build.infiniteQuery<WantedPage, Limited<WantedQuery>, Cursor>({
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         path: '/analytics/requirements',

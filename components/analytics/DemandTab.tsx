@@ -89,7 +89,7 @@ function MostWanted({ gaps, species, bands, shapes }: Demand) {
   return (
     <>
       <StockGaps gaps={gaps} market={market} />
-      <SideBySide>
+      <SideBySide level>
         {panelOf('species', species, (key) => ({ species: key }))}
         {panelOf('bands', bands, (band) => ({ band }))}
         {panelOf(

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useRankedStonesInfiniteQuery } from '@/api/endpoints/analytics';
 import {
@@ -21,6 +22,7 @@ import { useDebounced } from '@/hooks/useDebounced';
 
 import { INSIGHT_ICONS } from './Insights';
 import { NoStonesYet } from './NoStonesYet';
+import { SideBySide } from './Panel';
 import { PeriodPicker } from './PeriodPicker';
 import { RankedStoneCard } from './RankedStoneCard';
 import { useAnalyticsParams } from './useAnalyticsParams';
@@ -43,17 +45,19 @@ export function ListingsTab() {
 
   const header = (
     <Column>
-      <PeriodPicker />
-      <TextField
-        hideLabel
-        label={t('analytics.listings.search')}
-        icon="search"
-        autoCorrect={false}
-        returnKeyType="search"
-        maxLength={LIMITS.searchLength}
-        value={typed}
-        onChange={setTyped}
-      />
+      <SideBySide>
+        <PeriodPicker />
+        <TextField
+          hideLabel
+          label={t('analytics.listings.search')}
+          icon="search"
+          autoCorrect={false}
+          returnKeyType="search"
+          maxLength={LIMITS.searchLength}
+          value={typed}
+          onChange={setTyped}
+        />
+      </SideBySide>
       {insight && (
         <Banner
           icon={INSIGHT_ICONS[insight]}
@@ -61,7 +65,7 @@ export function ListingsTab() {
           message={t(`analytics.insights.${insight}.advice`)}
         />
       )}
-      <Row spread wrap style={{ marginVertical: -SPACE.small }}>
+      <Row spread wrap style={styles.tools}>
         <Row>
           <Text variant="label">{firstPage && t('common.stones', { count: firstPage.total })}</Text>
           {isNarrowed && (
@@ -106,6 +110,7 @@ export function ListingsTab() {
     <>
       <PagedList
         query={query}
+        width="wide"
         ListHeaderComponent={isNarrowed || firstPage?.total !== 0 ? header : null}
         empty={isNarrowed ? noneFound : <NoStonesYet />}
         renderItem={({ item }) => <RankedStoneCard stone={item} />}
@@ -124,3 +129,5 @@ export function ListingsTab() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ tools: { marginVertical: -SPACE.small } });

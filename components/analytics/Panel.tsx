@@ -31,17 +31,17 @@ export function Panel({ title, help, children }: PanelProps) {
   );
 }
 
-/** Equal columns in a wide window, and one under another on a phone. */
-export function SideBySide({ children }: { children: ReactNode }) {
+/** Columns in a wide window, and one under another on a phone. `level` evens their heights. */
+export function SideBySide({ level, children }: { level?: boolean; children: ReactNode }) {
   if (!useIsWide()) return <Column>{children}</Column>;
   return (
-    <Row gap={SPACE.between} align="flex-start">
+    <Row gap={SPACE.between} align={level ? 'stretch' : 'flex-start'}>
       {Children.map(children, (child) => child && <View style={styles.column}>{child}</View>)}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACE.tight, borderRadius: RADIUS.feature },
+  panel: { flexGrow: 1, gap: SPACE.tight, borderRadius: RADIUS.feature },
   column: { flex: 1, gap: SPACE.between },
 });

@@ -39,10 +39,10 @@ export function PriceScale({ spread, own, currency }: PriceScaleProps) {
       <View style={styles.key}>
         <View style={look} />
       </View>
-      <Text variant="small" colour="secondary" style={styles.keyName}>
+      <Text variant="small" colour="secondary">
         {t(`analytics.price.${name}`)}
       </Text>
-      <Text variant="label">
+      <Text variant="label" style={styles.prices}>
         {prices.map((price) => format.money(price, currency)).join(' – ')}
       </Text>
     </Row>
@@ -129,5 +129,5 @@ const useStyles = themedStyles((colours) => ({
   keyRow: { paddingVertical: 3 },
   key: { width: MARKER, height: 10, alignItems: 'center', justifyContent: 'center' },
   swatch: { width: '100%' },
-  keyName: { flexGrow: 1 },
+  prices: { marginLeft: 'auto' },
 }));

@@ -10,17 +10,19 @@ import { useFormat } from '@/hooks/useFormat';
 import { themedStyles, useColours } from '@/hooks/useTheme';
 
 export function ActionTiles() {
+  const styles = useStyles();
   const onSale = useStockCountsQuery({}).currentData?.active;
   const awaiting = useAwaitingOffersQuery().currentData?.count;
   return (
     <Column>
-      <Row gap={SPACE.between} align="stretch">
+      <Row wrap gap={SPACE.between} align="stretch" style={styles.row}>
         <Tile
           name="stock"
           icon="diamond-outline"
           tone="brand"
           href="/seller/stock"
           count={onSale}
+          half
         />
         <Tile
           name="incoming"
@@ -28,9 +30,10 @@ export function ActionTiles() {
           tone="green"
           href="/seller/incoming"
           count={awaiting}
+          half
         />
       </Row>
-      <Row gap={SPACE.between} align="stretch">
+      <Row wrap gap={SPACE.between} align="stretch" style={styles.row}>
         <Tile name="add" icon="add-circle-outline" tone="orange" href="/seller/edit/new" />
         <Tile name="import" icon="cloud-upload-outline" tone="neutral" href="/seller/import" />
         <Tile name="analytics" icon="stats-chart-outline" tone="brand" href="/seller/analytics" />
@@ -45,9 +48,10 @@ interface TileProps {
   tone: Tone;
   href: Href;
   count?: number;
+  half?: boolean;
 }
 
-function Tile({ name, icon, tone, href, count }: TileProps) {
+function Tile({ name, icon, tone, href, count, half }: TileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -57,7 +61,7 @@ function Tile({ name, icon, tone, href, count }: TileProps) {
     <Touchable
       aria-label={count ? `${label} (${format.number(count)})` : label}
       onPress={() => router.push(href)}
-      style={[styles.tile, { backgroundColor: useColours()[fill] }]}
+      style={[styles.tile, half && styles.half, { backgroundColor: useColours()[fill] }]}
     >
       <Row spread align="flex-start">
         <Icon name={icon} size={26} colour="onFill" />
@@ -77,8 +81,12 @@ function Tile({ name, icon, tone, href, count }: TileProps) {
 }
 
 const useStyles = themedStyles((colours) => ({
+  row: { rowGap: SPACE.between },
+  // Sized by its label, so that a long word moves the tile to the next line instead of breaking.
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '27%',
+    maxWidth: '100%',
     minHeight: 90,
     justifyContent: 'space-between',
     gap: SPACE.tight,
@@ -86,6 +94,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS.feature,
     boxShadow: SHADOWS.card,
   },
+  half: { flexBasis: '40%' },
   count: {
     paddingHorizontal: SPACE.small,
     paddingVertical: 3,

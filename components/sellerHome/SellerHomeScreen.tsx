@@ -9,6 +9,7 @@ import { NoticeBell } from '@/components/notices/NoticeBell';
 import { Screen, Section } from '@/components/ui';
 
 import { ActionTiles } from './ActionTiles';
+import { MostViewed } from './MostViewed';
 import { StockTiles } from './StockTiles';
 import { ToDos } from './ToDos';
 import { WeekCard } from './WeekCard';
@@ -38,6 +39,7 @@ export function SellerHomeScreen() {
             </Section>
           )}
         </SideBySide>
+        <MostViewed />
       </RefreshingPage>
     </Screen>
   );

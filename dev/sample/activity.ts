@@ -40,6 +40,10 @@ async function sampleMember(ctx: Context, login: SampleLogin) {
   return row?.profiles;
 }
 
+/** Views a day. A few stones draw a crowd, and a few go unseen. */
+const appealOf = (random: Random) =>
+  random.chance(0.04) ? 0.005 : Math.min(2.4, random.around(0.3, 0.9));
+
 /** The sample's own stones. One that was added by hand keeps its true figures. */
 async function stonesOf(ctx: Context, sellerId: string) {
   const rows = await ctx.db
@@ -50,7 +54,7 @@ async function stonesOf(ctx: Context, sellerId: string) {
   return rows.map(({ id, stockNumber, createdAt }) => ({
     listingId: id,
     listedAt: createdAt.getTime(),
-    viewsADay: Math.min(2.4, seededRandom(Number(stockNumber?.slice(-4))).around(0.3, 0.85)),
+    viewsADay: appealOf(seededRandom(Number(stockNumber?.slice(-4)))),
   }));
 }
 

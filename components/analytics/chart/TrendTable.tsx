@@ -59,7 +59,7 @@ export function TrendTable<Key extends string>({ columns, ...periods }: Trend<Ke
               variant="caption"
               colour="secondary"
               numberOfLines={1}
-              style={index === 0 ? styles.heading : styles.cell}
+              style={[index === 0 ? styles.heading : styles.cell, styles.columnName]}
             >
               {label}
             </Text>
@@ -90,6 +90,7 @@ const useStyles = themedStyles((colours) => ({
     borderBottomColor: colours.inset,
   },
   totals: { minHeight: 48, backgroundColor: colours.brandTint },
-  heading: { width: 92 },
+  heading: { width: 88 },
+  columnName: { fontSize: 10.5 },
   cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));
