@@ -11,7 +11,7 @@ import { SPACE } from '@/constants/theme';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
 
 import { ChipBar } from './ChipBar';
-import { FilterPanel } from './filters/FilterPanel';
+import { FilterPanel, PANEL_WIDTH } from './filters/FilterPanel';
 import { FilterSheet } from './filters/FilterSheet';
 import { useCounts } from './filters/useCounts';
 import { PromptList } from './PromptList';
@@ -60,12 +60,22 @@ export function DiscoverScreen() {
     </Row>
   );
 
+  const searchRow = (
+    <Row style={[styles.searchRow, isWide && styles.wideSearchRow]}>
+      <SearchBar search={search} prompts={prompts} menu={<SpeciesMenu control={control} />} />
+      {isWide && <Shortcuts />}
+    </Row>
+  );
+
   return (
-    <Screen plain title={t('common.tabs.discover')} header={header} width="full" scroll={false}>
-      <Row style={[styles.searchRow, isWide && styles.wideSearchRow]}>
-        <SearchBar search={search} prompts={prompts} menu={<SpeciesMenu control={control} />} />
-        {isWide && <Shortcuts />}
-      </Row>
+    <Screen
+      plain
+      title={t('common.tabs.discover')}
+      header={header}
+      subheader={searchRow}
+      width="full"
+      scroll={false}
+    >
       <Row gap={0} align="stretch" style={styles.fill}>
         {isWide && <FilterPanel applied={search.asked} counts={counts} onApply={search.apply} />}
         <View style={[styles.fill, isWide && styles.besidePanel]}>
@@ -79,9 +89,10 @@ export function DiscoverScreen() {
               fromDamagedLink={search.isDamaged}
               onChange={search.apply}
             />
-            <PromptList prompts={prompts} />
+            {!isWide && <PromptList prompts={prompts} />}
           </View>
         </View>
+        {isWide && <PromptList prompts={prompts} maxWidth={PANEL_WIDTH - SPACE.small} />}
       </Row>
       {sheetOpen && (
         <FilterSheet

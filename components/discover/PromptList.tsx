@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 
 import { Button, Icon, Row, Text, Touchable, type IconName } from '@/components/ui';
-import { CONTENT_WIDTH, RADIUS, SHADOWS, SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { RADIUS, SHADOWS, SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useStore';
 import { themedStyles } from '@/hooks/useTheme';
 import { recentSearchesCleared } from '@/store/recentSearches';
@@ -22,8 +22,9 @@ export const KEEPS_FOCUS = Platform.OS === 'web' && {
   onMouseDown: (event: MouseEvent) => event.preventDefault(),
 };
 
-/** Floats over the results, under the chips, so that the chips stay in view while typing. */
-export function PromptList({ prompts: { offered, active } }: { prompts: Prompts }) {
+/** Floats over the top of its parent. Place it clear of the chips, which show how the text is read. */
+export function PromptList({ prompts, maxWidth }: { prompts: Prompts; maxWidth?: number }) {
+  const { offered, active } = prompts;
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -33,7 +34,7 @@ export function PromptList({ prompts: { offered, active } }: { prompts: Prompts 
     <View
       role="group"
       aria-label={t('discover.prompts.label')}
-      style={styles.panel}
+      style={[styles.panel, { maxWidth }]}
       {...KEEPS_FOCUS}
     >
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.list}>
@@ -87,7 +88,6 @@ const useStyles = themedStyles((colours) => ({
     top: 0,
     left: SPACE.gutter,
     right: SPACE.gutter,
-    maxWidth: CONTENT_WIDTH.form,
     maxHeight: '90%',
     borderWidth: 1,
     borderColor: colours.border,

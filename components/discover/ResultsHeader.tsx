@@ -73,7 +73,7 @@ export function ResultsHeader({ filters, sort, counts, fromDamagedLink, onChange
       {fromDamagedLink && <Banner tone="warning" message={t('discover.results.damagedLink')} />}
       {counts && <HiddenByPrice counts={counts} currency={filters.currency} />}
       <Row>
-        <Text variant="label" role="status" style={styles.grow}>
+        <Text variant="label" role="status" style={styles.total}>
           {counts && t('common.stones', { count: counts.total })}
         </Text>
         <SaveSearchButton filters={filters} sort={sort} />
@@ -93,7 +93,7 @@ export function ResultsHeader({ filters, sort, counts, fromDamagedLink, onChange
 
 const styles = StyleSheet.create({
   header: { marginBottom: -SPACE.between },
-  grow: { flexGrow: 1 },
+  total: { flexGrow: 1, flexShrink: 0 },
   note: { flexShrink: 1 },
   sort: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
 });

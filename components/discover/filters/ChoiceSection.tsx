@@ -7,17 +7,23 @@ import { TOUCH_TARGET } from '@/constants/theme';
 import { shortList } from '@/domain/discover/choices';
 import { valuesOf } from '@/domain/search/criteria';
 import type { Facet } from '@/domain/search/filters';
+import { useLanguage } from '@/hooks/useFormat';
 
 import type { FilterControl } from './control';
 import { FilterSection } from './FilterSection';
 import { OptionPill } from './OptionPill';
 import { ShapeTiles, TILES_IN_A_ROW } from './ShapeTiles';
-import { useFacetOptions } from './useFacetOptions';
+import { useFacetOptions, type FacetOption } from './useFacetOptions';
 
 const PILLS_AT_FIRST = 6;
 
 /** Too long to unfold in place: these open a list that can be searched. */
 const SEARCHED: Facet[] = ['species', 'origin', 'market'];
+
+function stockedThenByName(options: FacetOption[], language: string): FacetOption[] {
+  const { compare } = new Intl.Collator(language);
+  return [...options].sort((a, b) => (b.count ?? 0) - (a.count ?? 0) || compare(a.label, b.label));
+}
 
 interface ChoiceSectionProps {
   facet: Facet;
@@ -28,6 +34,7 @@ interface ChoiceSectionProps {
 
 export function ChoiceSection({ facet, control, children }: ChoiceSectionProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const [showsAll, setShowsAll] = useState(false);
   const options = useFacetOptions(facet, control);
   if (options.length === 0) return null;
@@ -74,7 +81,7 @@ export function ChoiceSection({ facet, control, children }: ChoiceSectionProps) 
           visible
           multiple
           title={title}
-          options={options}
+          options={stockedThenByName(options, language)}
           selected={valuesOf(control.filters, facet)}
           onChange={toggleChanged}
           onClose={() => setShowsAll(false)}

@@ -9,8 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { themedStyles, useColours } from '@/hooks/useTheme';
 import { wordProblem } from '@/utils/i18n';
 
-// A maximum of 10 passes through 1 as it is typed, which is no fault yet.
-const PATIENCE_MS = 700;
+import { PATIENCE_MS } from './control';
 
 interface FigureFieldProps {
   /** For screen readers. The box itself shows `prefix`. */

@@ -2,7 +2,7 @@ import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Row, Text } from '@/components/ui';
+import { Banner, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { Filters } from '@/domain/search/filters';
 import type { SearchCounts } from '@/domain/search/types';
@@ -10,8 +10,10 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { ClearAllButton } from './ClearAllButton';
-import { SETTLE_MS, soundFilters } from './control';
+import { PATIENCE_MS, SETTLE_MS, soundFilters } from './control';
 import { FilterForm } from './FilterForm';
+
+export const PANEL_WIDTH = 340;
 
 interface FilterPanelProps {
   applied: Filters;
@@ -36,6 +38,7 @@ export const FilterPanel = memo(function FilterPanel({
     const sound = settled?.over === applied && soundFilters(settled.draft);
     if (sound) onApply(sound);
   }, [settled, applied, onApply]);
+  const isHeldUp = useDebounced(!soundFilters(filters), PATIENCE_MS);
 
   return (
     <View role="complementary" aria-label={t('discover.filters.title')} style={styles.panel}>
@@ -52,13 +55,18 @@ export const FilterPanel = memo(function FilterPanel({
       >
         <FilterForm control={{ filters, counts, onChange }} />
       </ScrollView>
+      {isHeldUp && (
+        <View style={styles.fault}>
+          <Banner tone="danger" message={t('discover.filters.faulty')} />
+        </View>
+      )}
     </View>
   );
 });
 
 const useStyles = themedStyles((colours) => ({
   panel: {
-    width: 340,
+    width: PANEL_WIDTH,
     borderRightWidth: 1,
     borderColor: colours.border,
     backgroundColor: colours.card,
@@ -69,5 +77,6 @@ const useStyles = themedStyles((colours) => ({
     borderBottomWidth: 1,
     borderColor: colours.border,
   },
+  fault: { padding: SPACE.small },
   form: { padding: SPACE.gutter, paddingTop: SPACE.tight },
 }));

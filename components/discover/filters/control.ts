@@ -12,6 +12,9 @@ export interface FilterControl {
 /** A slider passes many stops on its way, and only the last is worth asking the server about. */
 export const SETTLE_MS = 120;
 
+/** A maximum of 10 passes through 1 as it is typed, which is no fault yet. */
+export const PATIENCE_MS = 700;
+
 /** A draft as it can be applied, or undefined while one of its fields is faulty. */
 export function soundFilters(draft: Filters): Filters | undefined {
   const checked = checkFilters({ ...draft });
