@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from './api/services';
 import { AppProviders } from './components/shell/AppProviders';
@@ -12,8 +13,10 @@ export function registerApp(services: Services, serviceViews?: ReactNode): void 
   registerRootComponent(function Root() {
     return (
       <AppProviders services={services}>
-        <ExpoRoot context={routes} />
-        {serviceViews}
+        <SafeAreaProvider>
+          <ExpoRoot context={routes} />
+          {serviceViews}
+        </SafeAreaProvider>
       </AppProviders>
     );
   });

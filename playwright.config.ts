@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './test/support/chromium';
+import { findChromium } from './dev/browser';
 
 export default defineConfig({
   testDir: 'test/e2e',

@@ -9,10 +9,10 @@ import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { apiClient, fileForm } from '@/dev/apiClient';
+import { findChromium } from '@/dev/browser';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '@/dev/sample/logins';
 import { writeSandboxReceipt } from '@/dev/sandboxReceipt';
 import { SAMPLE_MARK } from '@/server/platform/sampleMark';
-import { findChromium } from '@/test/support/chromium';
 import { COMPANY } from '@/test/support/joining';
 import { PASSWORD, PHOTO_PATH } from '@/test/support/members';
 

@@ -2,6 +2,7 @@ import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Ruling } from '@/domain/report';
 import { settleStanding } from '@/server/features/billing/standing';
+import { closeRequirementsOf } from '@/server/features/finder/ending';
 import { listings } from '@/server/features/listings/tables';
 import { accessChanged } from '@/server/features/members/sessions';
 import { profiles } from '@/server/features/members/tables';
@@ -73,6 +74,7 @@ async function revoke(
   reason?: string,
 ): Promise<Partial<ReportRow>> {
   await setApproval(tx, accusedId, 'rejected', reason);
+  await closeRequirementsOf(tx, accusedId);
   const meantForSale = or(eq(listings.status, 'active'), eq(listings.pausedReason, 'lapse'));
   return { heldListingIds: await hold(tx, and(eq(listings.sellerId, accusedId), meantForSale)) };
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
+import { signedInStorage } from '@/dev/browser';
 import { openMarketplace } from '@/test/support/marketplace';
 
 // The browser itself reports every refusal and dropped connection, which many tests cause.
@@ -29,14 +30,9 @@ export const test = base.extend({
     const contexts = [];
     const faults = [];
     await provide(async (member, screen = '/', options = {}) => {
-      const session = {
-        name: 'brifka.session',
-        value: JSON.stringify({ token: JSON.stringify(member?.token) }),
-      };
-      const origins = member ? [{ origin: market.url, localStorage: [session] }] : [];
       const context = await browser.newContext({
         baseURL: market.url,
-        storageState: { cookies: [], origins },
+        storageState: signedInStorage(market.url, member?.token),
         ...options,
       });
       contexts.push(context);

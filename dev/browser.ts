@@ -16,3 +16,12 @@ export function findChromium() {
     'Chromium was not found. Install it, or set CHROMIUM_PATH to its program file.',
   );
 }
+
+/** Playwright's `storageState` for a browser that holds this token, or for a guest's. */
+export function signedInStorage(origin: string, token?: string) {
+  const session = {
+    name: 'brifka.session',
+    value: JSON.stringify({ token: JSON.stringify(token) }),
+  };
+  return { cookies: [], origins: token ? [{ origin, localStorage: [session] }] : [] };
+}
