@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePerformanceQuery } from '@/api/endpoints/analytics';
 import { Banner, Column, RowCard } from '@/components/ui';
+import { INSIGHT_RULES } from '@/domain/analytics';
 
 import { AudiencePanel } from './AudiencePanel';
 import { FunnelPanel } from './FunnelPanel';
@@ -35,7 +36,11 @@ export function OverviewTab() {
               <SideBySide>
                 <Column>
                   {awaiting && <RowCard {...awaiting} />}
-                  <StoneInsightCards onOpen={(insight) => change({ tab: 'listings', insight })} />
+                  <StoneInsightCards
+                    onOpen={(insight) =>
+                      change({ tab: 'listings', insight, days: INSIGHT_RULES.recentDays })
+                    }
+                  />
                 </Column>
                 {isViewed && <FunnelPanel totals={performance.totals} />}
                 {isViewed && <AudiencePanel days={days} />}

@@ -3,19 +3,18 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { StatusBadge } from '@/components/stock/ListingStatus';
 import { StoneRow } from '@/components/stone/StoneRow';
-import { Badge, Card, Column, Divider, Icon, Row, Text } from '@/components/ui';
+import { Card, Column, Divider, Icon, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { METRICS, type Metric, type RankedStone } from '@/domain/analytics';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useTheme';
-import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { Sparkline } from './chart/Sparkline';
 import { METRIC_ICONS } from './metrics';
 
 export const RankedStoneCard = memo(function RankedStoneCard({ stone }: { stone: RankedStone }) {
-  const { term } = useVocabulary();
   const isWide = useIsWide();
   const { listing, totals, dailyViews } = stone;
 
@@ -27,7 +26,9 @@ export const RankedStoneCard = memo(function RankedStoneCard({ stone }: { stone:
           {listing.stockNumber}
         </Text>
       ) : (
-        <Badge label={term('listingStatus', listing.status)} style={styles.status} />
+        <View>
+          <StatusBadge status={listing.status} />
+        </View>
       )}
     </Column>
   );
@@ -78,6 +79,5 @@ const styles = StyleSheet.create({
   columns: { width: '38%' },
   trailing: { alignItems: 'flex-end' },
   stockNumber: { maxWidth: 72 },
-  status: { alignSelf: 'flex-end' },
   figure: { flex: 1, alignItems: 'center' },
 });

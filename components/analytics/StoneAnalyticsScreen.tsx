@@ -3,21 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePerformanceQuery, useStoneReportQuery } from '@/api/endpoints/analytics';
+import { StatusBadge } from '@/components/stock/ListingStatus';
 import { StoneRow } from '@/components/stone/StoneRow';
-import {
-  Badge,
-  Card,
-  Divider,
-  Icon,
-  IconButton,
-  QueryView,
-  Row,
-  Screen,
-  Text,
-} from '@/components/ui';
+import { Card, Divider, Icon, IconButton, QueryView, Row, Screen, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { StoneReport } from '@/domain/analytics';
-import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { ExportButton } from './ExportButton';
 import { MatchingRequirements } from './MatchingRequirements';
@@ -81,7 +71,6 @@ export function StoneAnalyticsScreen() {
 
 function StoneSummary({ listing, daysListed }: StoneReport) {
   const { t } = useTranslation();
-  const { term } = useVocabulary();
   return (
     <Card onPress={() => router.push(`/stone/${listing.id}`)} style={styles.summary}>
       <StoneRow
@@ -90,10 +79,7 @@ function StoneSummary({ listing, daysListed }: StoneReport) {
       />
       <Divider />
       <Row>
-        <Badge
-          tone={listing.status === 'active' ? 'green' : 'neutral'}
-          label={term('listingStatus', listing.status)}
-        />
+        <StatusBadge status={listing.status} />
         <Text variant="caption" colour="secondary" style={styles.age}>
           {daysListed === null
             ? t('analytics.stone.unpublished')

@@ -54,8 +54,8 @@ test('the graph reads any day at 320 wide, in any time zone', async ({ market, o
 
   const box = await graph.boundingBox();
   const line = await page.locator('path[stroke="#6A0DAD" i]').evaluate((path) => {
-    const { left, right } = path.getBoundingClientRect();
-    return { left, right, points: path.getAttribute('d').match(/[ML]/g).length };
+    const { left, right, top } = path.getBoundingClientRect();
+    return { left, right, top, points: path.getAttribute('d').match(/[ML]/g).length };
   });
   expect(line.points).toBe(90);
   expect([line.left > box.x, line.right < box.x + box.width]).toEqual([true, true]);
@@ -63,6 +63,9 @@ test('the graph reads any day at 320 wide, in any time zone', async ({ market, o
   const y = box.y + box.height / 2;
   await page.touchscreen.tap(line.left, y);
   await expectReading(FIRST);
+  const dot = await page.getByTestId('chosen-day').boundingBox();
+  const offLine = Math.hypot(dot.x + dot.width / 2 - line.left, dot.y + dot.height / 2 - line.top);
+  expect(offLine).toBeLessThan(2);
   await page.mouse.move(line.right, y);
   await expectReading(LAST);
   await graph.press('ArrowLeft');
@@ -124,7 +127,7 @@ test('insights and demand lead to the stones and requirements concerned', async 
   await page.getByRole('tab', { name: 'Demand' }).click();
   await expect(page.getByRole('button', { name: 'Sapphire you list 2 1' })).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: /Spinel · 2–2\.99 ct/ }).click();
+  await page.getByRole('button', { name: 'Spinel 2–2.99 ct 1 requirement' }).click();
   await page.getByRole('button', { name: /Spinel.*Loupe & Tongs/ }).click();
   await expect(page).toHaveURL(/\/seller\/incoming\//);
 });

@@ -66,6 +66,7 @@ export function LineGraph({ dates, values, earlier, ...reader }: LineGraphProps)
             </View>
             <View style={[styles.cursor, { left: xOf(reader.index) - 0.5, height }]} />
             <View
+              testID="chosen-day"
               style={[styles.dot, { left: xOf(reader.index) - DOT / 2, top: chosenY - DOT / 2 }]}
             />
             {dates.map(

@@ -3,7 +3,6 @@ import {
   arrayContains,
   count,
   eq,
-  exists,
   gte,
   inArray,
   lte,
@@ -29,9 +28,10 @@ import { isOpen } from '@/server/features/finder/open';
 import { presentRequirement, selectRequirements } from '@/server/features/finder/reading';
 import { requirements } from '@/server/features/finder/tables';
 import { listings } from '@/server/features/listings/tables';
-import { isMatch } from '@/server/features/matching/rule';
+import { isInStock } from '@/server/features/matching/rule';
 import { profiles } from '@/server/features/members/tables';
 import { responses } from '@/server/features/offers/tables';
+import { favouringIndexes } from '@/server/features/search/planner';
 import type { Context } from '@/server/platform/context';
 import { newestFirst } from '@/server/platform/paging';
 import { found, parse } from '@/server/platform/refusal';
@@ -56,13 +56,6 @@ export function fromMarket(ctx: Context, seller: Seller, market = WORLD): SQL | 
 export function isWanted(ctx: Context, seller: Seller, query: WantedQuery): SQL | undefined {
   const { market, species, shape, labGrown, listingId, only } = query;
   const band = CARAT_BANDS.find(({ key }) => key === query.band);
-  const matchesStock = (stone?: SQL) =>
-    exists(
-      ctx.db
-        .select({ id: listings.id })
-        .from(listings)
-        .where(and(eq(listings.sellerId, seller.id), stone, isMatch(ctx))),
-    );
   const ownResponse = ctx.db
     .select({ id: responses.id })
     .from(responses)
@@ -74,18 +67,20 @@ export function isWanted(ctx: Context, seller: Seller, query: WantedQuery): SQL 
     shape && arrayContains(requirements.shapes, [shape]),
     band && and(lte(requirements.caratMin, band.max), gte(requirements.caratMax, band.min)),
     labGrown === undefined ? undefined : eq(requirements.labGrown, labGrown),
-    listingId ? matchesStock(eq(listings.id, listingId)) : undefined,
-    only === 'awaiting' ? and(matchesStock(), notExists(ownResponse)) : undefined,
-    only === 'unmatched' ? not(matchesStock()) : undefined,
+    listingId ? isInStock(ctx, seller.id, eq(listings.id, listingId)) : undefined,
+    only === 'awaiting' ? and(isInStock(ctx, seller.id), notExists(ownResponse)) : undefined,
+    only === 'unmatched' ? not(isInStock(ctx, seller.id)) : undefined,
   );
 }
 
 export async function readAwaitingOffers(ctx: Context, seller: Seller): Promise<AwaitingOffers> {
   return found(
-    await ctx.db
-      .select({ count: count(), firstDeadline: min(requirements.deadline) })
-      .from(requirements)
-      .where(isWanted(ctx, seller, { only: 'awaiting' })),
+    await favouringIndexes(ctx, ({ db }) =>
+      db
+        .select({ count: count(), firstDeadline: min(requirements.deadline) })
+        .from(requirements)
+        .where(isWanted(ctx, seller, { only: 'awaiting' })),
+    ),
   );
 }
 
@@ -97,11 +92,13 @@ export async function listWanted(
   const wanted = isWanted(ctx, seller, parse(wantedSchema, query));
   const page = newestFirst(query, requirements.createdAt, requirements.id);
   const [rows, total] = await Promise.all([
-    selectRequirements(ctx)
-      .where(and(wanted, page.where))
-      .orderBy(...page.orderBy)
-      .limit(page.fetch),
-    ctx.db.$count(requirements, wanted),
+    favouringIndexes(ctx, (tx) =>
+      selectRequirements(tx)
+        .where(and(wanted, page.where))
+        .orderBy(...page.orderBy)
+        .limit(page.fetch),
+    ),
+    favouringIndexes(ctx, ({ db }) => db.$count(requirements, wanted)),
   ]);
   return {
     ...page.toPage(
