@@ -66,6 +66,7 @@ export const {
   useSearchCountsQuery,
   useRelaxationsQuery,
   useSellersNamedQuery,
+  useLazySellersNamedQuery,
   useSavedSearchesQuery,
   useSaveSearchMutation,
   useRenameSearchMutation,

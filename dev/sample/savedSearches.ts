@@ -8,10 +8,10 @@ import type { Timeline } from './timeline';
 
 // prettier-ignore
 const SEARCHES: [SampleLogin, name: string, typed: string, Sort, daysAgo: number][] = [
-  ['buyer', 'Tsavorite pairs for earrings', 'pair tsavorite', 'carat_desc', 16],
-  ['buyer', 'Bridal centre stones', '1-2ct D-F VS+ GIA diamond', 'price_asc', 9],
-  ['buyer', 'Unheated Ceylon sapphires', 'NH ceylon sapphire 2-5ct under $4k/ct', 'newest', 7],
-  ['seller', 'Mozambique rubies on the market', 'moz ruby 1ct+', 'price_per_carat_asc', 5],
+  ['buyer', 'Tsavorite pairs for earrings', 'pair tsavorite', 'carat_desc', 3],
+  ['buyer', 'Bridal centre stones', '1-2ct D-F VS+ GIA diamond', 'price_asc', 60],
+  ['buyer', 'Unheated Ceylon sapphires', 'NH ceylon sapphire 2-5ct under $4k/ct', 'newest', 45],
+  ['seller', 'Mozambique rubies on the market', 'moz ruby 1ct+', 'price_per_carat_asc', 21],
 ];
 
 export async function seedSavedSearches(timeline: Timeline, cast: Cast): Promise<void> {

@@ -30,7 +30,8 @@ export function phrasesAt(folded: string, start: number): { key: string; end: nu
     // "VS 2" is a grade, but "VS 2 ct" is a grade and a weight.
     if (/\s/.test(gap) && /^\d/.test(token) && end < folded.length) break;
     key += token;
-    phrases.push({ key, end });
+    // A letter that stands apart is a colour grade, and not the end of the word before it.
+    if (!/^[\s-]+[a-z]$/.test(gap + token)) phrases.push({ key, end });
   }
   return phrases;
 }

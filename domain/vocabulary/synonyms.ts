@@ -41,7 +41,7 @@ export const VARIETY_WORDS: Synonyms<Variety> = {
   padparadscha: 'pad, padpa, padparadsha, padparadja, padparaja, 帕德玛',
   parti: 'parti colour, parti color',
   star: 'étoilée, สาแหรก',
-  pigeon_blood: 'pigeon, pigeon’s blood, pigeon blood red, pigeon’s blood red, 鸽血, เลือดนก',
+  pigeon_blood: 'pb, pigeon, pigeon’s blood, pigeon blood red, pigeon’s blood red, 鸽血, เลือดนก',
   cobalt: 'cobalt blue',
   rubellite: 'rubelite',
   bi_colour: 'bicolor',
@@ -58,6 +58,7 @@ export const VARIETY_WORDS: Synonyms<Variety> = {
 export const HUE_OF_VARIETY: Partial<Record<Variety, Hue>> = {
   royal_blue: 'blue',
   cornflower: 'blue',
+  padparadscha: 'orange',
   teal: 'green',
   pigeon_blood: 'red',
   muzo_green: 'green',
@@ -138,6 +139,7 @@ export const LAB_WORDS: Synonyms<Lab> = {
   guild: '吉尔德',
   ica_gemlab: 'ica',
   c_dunaigre: 'dunaigre, cdc',
+  other: 'egl, gsi, ags, gcal, ngtc',
 };
 
 export const LOT_WORDS: Synonyms<Lot> = {
@@ -160,5 +162,5 @@ export const CERTIFIED_WORDS = `certified, certificate, certificated, cert, repo
 export const UNCERTIFIED_WORDS = `uncertified, no cert, no certificate, no report,
   non certified, not certified`;
 
-export const ON_REQUEST_WORDS = `por, poa, on request, price on request, on application,
+export const ON_REQUEST_WORDS = `por, poa, call, ask, on request, price on request, on application,
   price on application, sur demande, prix sur demande, 询价, 价格面议, 面议, สอบถามราคา`;

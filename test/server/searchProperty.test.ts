@@ -170,6 +170,11 @@ test('pages and counts agree with a plain predicate, for any filters and sort', 
     const expected = stock.filter((stone) => matches(stone, filters));
     expect(ids).toEqual(inOrder(expected, sort, filters.currency).map(({ id }) => id));
     expect(await buyer.get(`/listings/facets?${query}`)).toEqual(countsOf(stock, filters));
+    if (ids.length > 0) return;
+    const { items: ways } = await buyer.get(`/listings/relaxations?${query}`);
+    expect(ways).not.toEqual([]);
+    for (const way of ways)
+      expect(stock.filter((stone) => matches(stone, way.filters))).toHaveLength(way.total);
   };
   await fc.assert(fc.asyncProperty(anyFilters, oneOf(SORTS), oneOf([10, 40]), agrees), {
     seed: SEED,

@@ -41,9 +41,11 @@ const DIGITS = pattern(
   "[1-9]\\d{0,2}(?:[ '’]\\d{3})+(?!\\d)(?:[.,]\\d+)?|\\d+(?:[.,]\\d+)*|\\.\\d+",
 );
 const AND_A_FRACTION = pattern('[- ]?([13])[/⁄]([24])(?!\\d)');
-const SIGN_BEFORE = pattern(CURRENCY_SIGN);
+const SIGN_BEFORE = pattern(`(${CURRENCY_SIGN})(?: ?[$€£¥])?`);
 // In "2-3 $4000" the sign belongs to the number after it.
 const SIGN_AFTER = pattern(`${CURRENCY_SIGN}(?!\\d)`);
+// In "1.5 K VS1" the letter is a diamond's colour.
+const LETTER_APART = new RegExp(`^ [km]\\b(?! ?(?:${CURRENCY_SIGN}|${PER_CARAT})(?!\\d))`);
 const PLUS = /\+/y;
 const UNITS = {
   pricePerCarat: pattern(PER_CARAT),
@@ -79,10 +81,11 @@ export const takeMillimetres = (cursor: Cursor) => cursor.take(UNITS.mm);
 export function takeAmount(cursor: Cursor, decimalMark: DecimalMark): Amount | null {
   return cursor.attempt(() => {
     // Either side may say more exactly what a bare "$" is: "HKD $900", "$900 HKD".
-    const [before] = [cursor.take(SIGN_BEFORE)?.[1], cursor.take(SIGN_BEFORE)];
+    const before = cursor.take(SIGN_BEFORE)?.[2];
     const number = takeNumber(cursor, decimalMark);
     if (!number) return null;
-    const multiplier = takeMultiplier(cursor);
+    const isColour = !before && LETTER_APART.test(cursor.text.slice(cursor.at));
+    const multiplier = isColour ? undefined : takeMultiplier(cursor);
     const orMore = cursor.take(PLUS) !== null;
     const currencySign = cursor.take(SIGN_AFTER)?.[1] ?? before;
     const unit = currencySign

@@ -1,5 +1,6 @@
 import type { Meaning } from '@/domain/vocabulary/lexicon';
 import { ORIGIN_WORDS } from '@/domain/vocabulary/places';
+import type { TreatmentClaim } from '@/domain/vocabulary/treatments';
 
 import type { Piece } from './reader';
 
@@ -21,6 +22,12 @@ export const meaningOf = (piece?: Piece): Meaning => (piece?.kind === 'term' ? p
 
 const ASKING = ['term', 'grades', 'letters', 'measure', 'text', 'each'];
 
+/** What the "no" of a phrase reaches after an "or". "No heat or heated" offers a choice instead. */
+const ALSO_DENIED: Partial<Record<TreatmentClaim, TreatmentClaim[]>> = {
+  no_heat: ['oil', 'other', 'treated'],
+  no_oil: ['heat', 'other', 'treated'],
+};
+
 /** Clauses with one subject can share a "not". */
 function subjectOf(clause: Clause): string | undefined {
   if (clause.kind === 'grades') return clause.list;
@@ -39,11 +46,10 @@ function inheritedDenial(clause: Clause, previous: Clause, typed: string): Piece
   if (!clause.link || !subject || subject !== subjectOf(previous)) return undefined;
   if (previous.deniedBy) return previous.deniedBy;
   const [denial, claim] = [meaningOf(previous).treatment, meaningOf(clause).treatment];
-  const goesOn =
-    /^(no|without|sans)\b/i.test(typed.slice(previous.start)) &&
-    ((denial === 'no_heat' && (claim === 'other' || /^oil/i.test(typed.slice(clause.start)))) ||
-      (denial === 'no_oil' && (claim === 'other' || claim === 'heat')));
-  return goesOn ? previous : undefined;
+  const isSpeltOut = /^(not?|without|sans)\b/i.test(typed.slice(previous.start));
+  const isGraded = /^(minor|moderate|insignificant)/i.test(typed.slice(clause.start));
+  const goesOn = denial && claim && ALSO_DENIED[denial]?.includes(claim);
+  return goesOn && isSpeltOut && !isGraded && clause.link === 'or' ? previous : undefined;
 }
 
 /** Words that mean something only as they were typed, or only before a species. */

@@ -18,6 +18,7 @@ const GLUE_WORDS = {
   filler: `a, an, the, of, for, from, with, by, but, any, only, ok, please, some, loose, stone, gem,
     gemstone, cut, shape, shaped, clarity, grade, graded, origin, mined, mined in, treatment, fancy,
     all, that, which, is, are, be, must, should, do, type, thanks, pls, preferably,
+    wtb, in stock, available, for sale,
     i want, i need, i am, i’m, we need, want, wanted, need, looking, show me, find, find me, buy,
     un, une, de, du, des, le, la, les, avec, mais, je cherche, cherche, pierre, taille, forme,
     origine, pureté, 的, 产, 产地, 形状, 切割, 净度, 宝石, 裸石, 找, 我要, 求购, 带, พลอย, ทรง, รูป,

@@ -17,8 +17,8 @@ function speciesIn(clauses: Clause[]): Species[] {
     const next = clauses[index + 1];
     // In "fire agate" it only describes the next word.
     const isAdjective = !next?.link && (meaningOf(next).species ?? meaningOf(next).family);
-    const namesSpecies = variety && !colour && !HUE_OF_VARIETY[variety] && !isAdjective;
-    const owners = namesSpecies ? speciesOf(variety) : [];
+    const isColour = colour ?? (variety && clause.link !== 'or' && HUE_OF_VARIETY[variety]);
+    const owners = variety && !isColour && !isAdjective ? speciesOf(variety) : [];
     return species ?? family ?? (owners.length === 1 ? owners : []);
   });
   return [...new Set(named)];
@@ -66,7 +66,7 @@ function wordsOf(pieces: Piece[], typed: string): string {
   const ordered = [...new Set(pieces)].sort((a, b) => a.start - b.start);
   const parts = ordered.map(({ start, end }, index) => {
     const gap = typed.slice(ordered[index - 1]?.end ?? start, start);
-    return (/^[-'’.&]?$/.test(gap) ? gap : ' ') + typed.slice(start, end);
+    return (/^[-'’.,&]?$/.test(gap) ? gap : ' ') + typed.slice(start, end);
   });
   return parts.join('');
 }
@@ -79,7 +79,9 @@ export function parseSearch(typed: string, options: ParseOptions = {}): Filters 
 
   let filters: Filters = {};
   const leftOver: Piece[] = [];
-  for (const clause of clauses) {
+  // A bare number is taken for the weight only when nothing else gives one.
+  const isGuess = (clause: Clause) => clause.kind === 'measure' && clause.unitless;
+  for (const clause of [...clauses.filter((one) => !isGuess(one)), ...clauses.filter(isGuess)]) {
     const next = withClause(filters, clause, setting);
     if (next) filters = next;
     else leftOver.push(clause, ...(clause.deniedBy ? [clause.deniedBy] : []));

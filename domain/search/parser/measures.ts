@@ -96,7 +96,7 @@ function lotFilters(quantity: Quantity): Filters | null {
 function likelyUnit(quantity: Quantity): Unit | undefined {
   const { first, second, before, after } = quantity;
   const [low, high] = valuesOf(quantity);
-  if (!first.digits) return undefined;
+  if (!first.digits || !(second ?? first).digits) return undefined;
   if (high < LEAST_BARE_PRICE) return 'carat';
   const isRoundRange = second && low % 50 === 0 && high % 50 === 0;
   return before || after || isRoundRange || (second ?? first).multiplier ? 'price' : undefined;

@@ -39,13 +39,13 @@ const BEFORE = {
   about: anyOf(`~, ≈, ±, about, around, approx, approximately, roughly, circa, near, environ,
     autour de, 约, 大约, ประมาณ`),
 };
+const linked = (words: string) =>
+  words.split(', ').flatMap((word) => ['and', '&', 'or'].map((link) => `${link} ${word}`));
 const AFTER = {
-  min: anyOf(`+, plus, up, and up, & up, upwards, and upwards, or more, or over, or above, or bigger,
-    or larger, or higher, and above, & above, and over, above, min, minimum, at least, et plus,
-    ou plus, 以上, 及以上, 起, ขึ้นไป, อัพ`),
-  max: anyOf(`down, and down, or less, or under, or below, or smaller, or lower, or cheaper,
-    and under, and below, below, under, max, maximum, at most, tops, budget, ou moins, 以下, 及以下,
-    以内, ลงมา`),
+  min: anyOf(`${linked('up, upwards, more, over, above, bigger, larger, higher')}, +, plus, up,
+    upwards, above, over, min, minimum, at least, et plus, ou plus, 以上, 及以上, 起, ขึ้นไป, อัพ`),
+  max: anyOf(`${linked('down, less, under, below, smaller, lower, cheaper')}, down, below, under,
+    max, maximum, at most, tops, budget, ou moins, 以下, 及以下, 以内, ลงมา`),
   about: anyOf('ish, -ish, or so, approx, environ, 左右'),
 };
 

@@ -26,7 +26,7 @@ const SIGNS = {
   and: /[,&、]/y,
 };
 /** Passing over one of these would change the meaning of what follows it. */
-const UNREAD_SIGN = /[<>≤≥$€£¥฿₹]=? ?[^\s$€£¥฿₹]+/y;
+const UNREAD_SIGN = /[<>≤≥$€£¥฿₹]=? ?[^\s$€£¥฿₹]+|\b[<>]/y;
 const MINUS = /[-!](?=[^\s\d-])/y;
 
 const readQuoted: Reader = (cursor) => cursor.take(QUOTED) && { kind: 'text' };

@@ -32,6 +32,7 @@ function varietyFilters(clause: Clause, variety: Variety, { species }: Setting):
 }
 
 function treatmentFilters(clause: Clause, claim: TreatmentClaim, setting: Setting): Filters {
+  if (claim === 'treated') return choose(clause, 'treatment', 'heat', 'oil', 'other');
   if (claim === 'filler') return choose(clause, 'treatment', 'oil', 'other');
   if (claim !== 'no_heat' && claim !== 'no_oil') return choose(clause, 'treatment', claim);
   if (clause.deniedBy) return { treatmentNot: ['none'] };

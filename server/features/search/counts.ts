@@ -11,6 +11,7 @@ import type { Context } from '@/server/platform/context';
 
 import { byTraits, scopeOf, type Scope } from './conditions';
 import { tally } from './planner';
+import { soleFailure } from './soleFailure';
 
 /** The slow counts are the broadest, which everybody shares and nobody checks to the stone. */
 const CACHED_ABOVE = 20_000;
@@ -29,13 +30,9 @@ function withinSpecies(scope: Scope, { currency }: Filters): SQL {
   const tests = [
     ...COUNTED_WITHIN_SPECIES.map((trait) => ({ name: sql`${trait}`, passes: conditions[trait] })),
     { name: whyHidden, passes: and(conditions.price, conditions.pricePerCarat) },
-  ].filter(({ passes }) => passes);
-  const failures = tests.map(({ name, passes }, index) => {
-    const passesTheRest = and(sql`true`, ...tests.slice(index + 1).map((test) => test.passes));
-    return sql` when (${passes}) is not true then case when ${passesTheRest} then ${name} end`;
-  });
+  ];
   return sql`select name, count(*)::int as stones, string_agg(traits, '') as traits from (
-      select traits, case ${sql.join(failures)} when true then 'found' end as name from ${listings}
+      select traits, ${soleFailure(tests)} as name from ${listings}
       where ${scope.where({ without: [...COUNTED_WITHIN_SPECIES, 'price', 'pricePerCarat'] })}
     ) stone where name is not null group by name`;
 }

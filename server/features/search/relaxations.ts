@@ -8,6 +8,7 @@ import type { Context } from '@/server/platform/context';
 
 import { byTraits, scopeOf, type Scope } from './conditions';
 import { tally } from './planner';
+import { soleFailure } from './soleFailure';
 
 const MOST_OFFERED = 2;
 
@@ -19,13 +20,30 @@ type Way = Pick<Relaxation, 'without' | 'total'>;
 const reluctanceOf = ({ without }: Way) =>
   without.reduce((sum, group) => sum + (RELUCTANCE[group] ?? 0), 0);
 
+/** An index narrows by each of these, so dropping one takes a wider scan of its own. */
+const INDEXED: Group[] = ['species', 'labGrown', 'sellerId', 'text'];
+
 async function droppingOne(ctx: Context, scope: Scope): Promise<Way[]> {
-  const counts = scope.groups.map((group) => {
-    const where =
-      group === 'labGrown' ? scope.whereGrownOtherwise : scope.where({ without: [group] });
-    return sql`select array[${group}] as without, count(*)::int as total from ${listings} where ${where}`;
-  });
-  return (await tally<Way>(ctx, counts)).filter(({ total }) => total > 0);
+  const others = scope.groups.filter((group) => !INDEXED.includes(group));
+  const tests = others.map((group) => ({ name: sql`${group}`, passes: scope.conditions[group] }));
+  const rows = await tally<{ name: string | null; total: number }>(ctx, [
+    sql`select ${soleFailure(tests)} as name, count(*)::int as total
+      from ${listings} where ${scope.where({ without: others })} group by 1`,
+    ...scope.groups
+      .filter((group) => INDEXED.includes(group))
+      .map((group) => {
+        const where =
+          group === 'labGrown' ? scope.whereGrownOtherwise : scope.where({ without: [group] });
+        return sql`select ${group}, count(*)::int from ${listings} where ${where}`;
+      }),
+  ]);
+  const totalOf = (name: string) => rows.find((row) => row.name === name)?.total ?? 0;
+  return scope.groups
+    .map((group) => ({
+      without: [group],
+      total: totalOf(group) + (others.includes(group) ? totalOf('found') : 0),
+    }))
+    .filter(({ total }) => total > 0);
 }
 
 /** Reads all the stock, so it is kept for when no single filter is to blame. */
