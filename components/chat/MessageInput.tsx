@@ -46,7 +46,7 @@ export function MessageInput({ value, onChange, onSubmit, children }: MessageInp
         <TextInput
           multiline
           aria-label={t('chat.composer.label')}
-          placeholder={t('chat.composer.label')}
+          placeholder={t('chat.composer.placeholder')}
           placeholderTextColor={placeholder}
           maxFontSizeMultiplier={2}
           value={value}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportSheet } from '@/components/moderation/ReportSheet';
-import { Column, RowCard, Sheet, Text } from '@/components/ui';
+import { Button, Column, Sheet, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useOutbox } from '@/hooks/useOutbox';
 import { dotted } from '@/hooks/useStoneText';
@@ -36,32 +36,32 @@ export function MessageOptions({ bubble, onClose }: { bubble: Bubble; onClose():
       )}
       <Column>
         {!!text && (
-          <RowCard
+          <Button variant="tinted"
             icon="copy-outline"
-            title={t('chat.message.copy')}
+            label={t('chat.message.copy')}
             onPress={closingAfter(copy)}
           />
         )}
         {unsent && isStuck(progress) && (
           <>
-            <RowCard
+            <Button variant="tinted"
               icon="refresh"
-              title={t('chat.message.resend')}
+              label={t('chat.message.resend')}
               onPress={closingAfter(() => outbox.retry(unsent))}
             />
-            <RowCard
+            <Button variant="tinted"
               icon="trash-outline"
               tone="danger"
-              title={t('chat.message.discard')}
+              label={t('chat.message.discard')}
               onPress={closingAfter(() => outbox.remove(unsent.clientId))}
             />
           </>
         )}
         {!progress && !!message?.senderId && (
-          <RowCard
+          <Button variant="tinted"
             icon="flag-outline"
             tone="orange"
-            title={t('chat.message.report')}
+            label={t('chat.message.report')}
             onPress={() => setReporting(true)}
           />
         )}

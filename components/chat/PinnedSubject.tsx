@@ -16,7 +16,7 @@ export function PinnedSubject({ thread }: { thread: Thread }) {
     <Row gap={SPACE.between} style={[styles.row, centred('form')]}>
       <SubjectPicture thread={thread} size={48} />
       <View style={styles.words}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
         <Row align="baseline">

@@ -6,11 +6,13 @@ import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { Button, Column, IconButton, RowCard, Sheet, Text } from '@/components/ui';
 import type { Thread } from '@/domain/chat';
 import type { Company } from '@/domain/member';
+import { themedStyles } from '@/hooks/useTheme';
 
 import { useBlocking } from './useBlocking';
 
 export function ThreadOptions({ thread, other }: { thread: Thread; other: Company }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [sheet, setSheet] = useState<'options' | 'report' | 'block'>();
   const { setBlocked, isSaving } = useBlocking(other);
   const close = () => setSheet(undefined);
@@ -31,13 +33,13 @@ export function ThreadOptions({ thread, other }: { thread: Thread; other: Compan
       <Sheet visible={sheet === 'options'} title={other.companyName} onClose={close}>
         <Column>
           {thread.side === 'buyer' && (
-            <RowCard
+            <RowCard style={styles.option}
               icon="diamond-outline"
               title={t('chat.thread.viewCompany')}
               onPress={viewCompany}
             />
           )}
-          <RowCard
+          <RowCard style={styles.option}
             icon="flag-outline"
             tone="orange"
             title={t('chat.thread.report')}
@@ -45,7 +47,7 @@ export function ThreadOptions({ thread, other }: { thread: Thread; other: Compan
             onPress={() => setSheet('report')}
           />
           {thread.closedReason !== 'you_blocked' && (
-            <RowCard
+            <RowCard style={styles.option}
               icon="ban-outline"
               tone="danger"
               title={t('chat.block.action')}
@@ -77,3 +79,7 @@ export function ThreadOptions({ thread, other }: { thread: Thread; other: Compan
     </>
   );
 }
+
+const useStyles = themedStyles((colours) => ({
+  option: { boxShadow: `0 0 0 1px ${colours.border}` },
+}));

@@ -23,7 +23,7 @@ export function useSubject({ listing, requirement, side }: Thread): Subject {
     return {
       title: wanted.title(requirement),
       sum: wanted.budget(requirement),
-      note: t('common.tabs.finder'),
+      note: requirement.status === 'open' ? null : t(`finder.status.${requirement.status}`),
       href: side === 'buyer' ? `/finder/${requirement.id}` : `/seller/incoming/${requirement.id}`,
     };
   }

@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { CountBadge, Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -17,12 +17,14 @@ const TABS = [
   { name: 'seller', icon: 'storefront' },
   { name: 'account', icon: 'person-circle' },
 ] as const;
+const ROOMY_FROM = 360;
 
 /** The five tabs: along the bottom of a phone, and as a side rail in a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isRail = useIsWide();
+  const isCramped = useWindowDimensions().width < ROOMY_FROM;
   const unread = useUnreadMessages();
   const current = state.routes[state.index];
 
@@ -71,7 +73,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 weight={selected ? 'bold' : 'medium'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
-                style={!isRail && styles.barLabel}
+                style={[!isRail && styles.barLabel, isCramped && styles.crampedLabel]}
               >
                 {label}
               </Text>
@@ -88,6 +90,7 @@ const useStyles = themedStyles((colours) => ({
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
   barLabel: { fontSize: 11, lineHeight: 16 },
+  crampedLabel: { fontSize: 10 },
   count: { position: 'absolute', top: -3, left: 16 },
   rail: {
     width: 208,

@@ -9,8 +9,10 @@ export interface Connection {
   memberId: string;
   send<Sent extends Frame>(frame: Sent): void;
   close(code: number): void;
-  /** The member as they stand now. A session that has ended gives null, and closes the socket. */
+  /** Reads the member anew. A session that has ended gives null, and closes the socket. */
   recheck(): Promise<Me | null>;
+  /** The same, without a query while the last reading still holds. */
+  standing(): Promise<Me | null>;
 }
 
 /** The signed-in sockets of this process. Signals carry word between processes. */
@@ -53,7 +55,7 @@ export class SocketHub {
       try {
         const frames = await lookUp();
         for (const connection of connections) {
-          const member = await connection.recheck();
+          const member = await connection.standing();
           if (member && !obstacleTo(gate, member)) frames.forEach(connection.send);
         }
       } catch (error) {

@@ -41,7 +41,7 @@ export function applyFrame(store: AppStore, frame: ChatFrame): void {
       if (catchUpFailed(store)) dispatch(invalidateTags([...CHAT]));
       break;
     case 'access:changed':
-      dispatch(invalidateTags([...ACCESS]));
+      dispatch(invalidateTags([...ACCESS, 'Threads']));
       break;
     case 'error':
       // The API's own answer then signs the member out, locks the screen or closes the thread.

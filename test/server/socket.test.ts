@@ -1,3 +1,4 @@
+import { addSeconds } from 'date-fns';
 import { expect, test } from 'vitest';
 
 import { accessChanged, openSession } from '@/server/features/members/sessions';
@@ -73,11 +74,11 @@ test('malformed and oversized frames are refused, and harm nobody else', async (
 
 test('a plan that runs out stops an open socket sending and hearing at once', async () => {
   const { buyer, seller, threadId } = await openConversation(market);
+  const soon = addSeconds(market.clock.now(), 30);
+  await market.query(`update subscriptions set expires_at = $1 where profile_id = $2`, [soon, buyer.id]);
   const lapsed = await openSocket(market.url, buyer);
-  await market.query(`update subscriptions set expires_at = $1 where profile_id = $2`, [
-    market.clock.now(),
-    buyer.id,
-  ]);
+  expect(await lapsed.say(threadId, 'In time')).toMatchObject({ seq: 1 });
+  market.clock.set(soon);
   await (await openSocket(market.url, seller)).say(threadId, 'For members only');
   expect(await lapsed.say(threadId, 'Hello')).toMatchObject({ code: 'subscription_required' });
   // Frames come in order, so the message would have come before this one.

@@ -6,7 +6,7 @@ import WebSocket from 'ws';
 export async function openSocket(url, member = undefined) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`);
   const unheard = [];
-  const closed = once(socket, 'close').then(([code]) => code);
+  const closed = new Promise((resolve) => socket.once('close', resolve));
   socket.on('message', (data) => unheard.push(JSON.parse(String(data))));
   await once(socket, 'open');
 

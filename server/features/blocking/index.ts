@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Block } from '@/domain/chat';
 import { companyColumns } from '@/server/features/members/present';
+import { accessChanged } from '@/server/features/members/sessions';
 import { profiles } from '@/server/features/members/tables';
 import type { Feature } from '@/server/platform/feature';
 import { newestFirst } from '@/server/platform/paging';
@@ -38,9 +39,11 @@ export const blocking: Feature = {
         .onConflictDoNothing();
     }),
     route('DELETE', '/blocks/:memberId', 'profile', async ({ ctx, caller, params }) => {
-      await ctx.db
+      const [lifted] = await ctx.db
         .delete(blocks)
-        .where(and(eq(blocks.blockerId, caller.id), eq(blocks.blockedId, params.memberId)));
+        .where(and(eq(blocks.blockerId, caller.id), eq(blocks.blockedId, params.memberId))).returning({ memberId: blocks.blockedId });
+      // Their open threads would otherwise stay without a composer.
+      if (lifted) await accessChanged.send(ctx, lifted);
     }),
   ],
 };

@@ -1,13 +1,14 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { ServerFrame } from '@/domain/chat';
 import type { Context } from '@/server/platform/context';
+import { prepared } from '@/server/platform/prepared';
 import { found } from '@/server/platform/refusal';
 import { defineSignal } from '@/server/platform/signals';
 
 import { presentMessage } from './history';
-import { countUnread } from './inbox';
 import { messages } from './tables';
+import { countUnread } from './unread';
 
 export const messagePosted = defineSignal<{
   messageId: string;
@@ -22,8 +23,10 @@ export const threadRead = defineSignal<{
   seq: number;
 }>('thread-read');
 
+const messageById = prepared((db) => db.select().from(messages).where(eq(messages.id, sql.placeholder('id'))).prepare('message_by_id'));
+
 async function messageFrame(ctx: Context, id: string): Promise<ServerFrame> {
-  const row = found(await ctx.db.select().from(messages).where(eq(messages.id, id)));
+  const row = found(await messageById(ctx).execute({ id }));
   return { type: 'message:new', message: presentMessage(row) };
 }
 

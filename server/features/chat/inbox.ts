@@ -1,4 +1,4 @@
-import { and, count, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 
 import { THREAD_VIEWS, type ClosedReason, type Thread } from '@/domain/chat';
 import { LIMITS } from '@/domain/limits';
@@ -132,16 +132,5 @@ export async function listThreads(
     await threadsSeenBy(ctx, memberId, inArray(threads.id, ids), page.orderBy),
     (thread) => [new Date(thread.lastMessageAt ?? thread.createdAt), thread.id],
     (thread) => thread,
-  );
-}
-
-/** How many messages await this member, over all their threads. */
-export async function countUnread(ctx: Context, memberId: string): Promise<{ count: number }> {
-  return found(
-    await ctx.db
-      .select({ count: count() })
-      .from(threads)
-      .innerJoin(messages, unreadMessagesOf(memberId))
-      .where(isUnreadBy(memberId)),
   );
 }

@@ -8,9 +8,10 @@ import { route } from '@/server/platform/route';
 
 import { deliveries } from './delivery';
 import { listMessages } from './history';
-import { countUnread, listThreads, readThread } from './inbox';
+import { listThreads, readThread } from './inbox';
 import { openListingThread } from './opening';
 import { threads } from './tables';
+import { countUnread } from './unread';
 
 const openingSchema = object({ listingId: uuid().required() });
 

@@ -1,4 +1,4 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Message, MessageInput, Reading } from '@/domain/chat';
 import { recordEvent } from '@/server/features/activity/recording';
@@ -7,23 +7,62 @@ import { profiles } from '@/server/features/members/tables';
 import { attachUploads } from '@/server/features/uploads/storage';
 import type { Context } from '@/server/platform/context';
 import { transaction } from '@/server/platform/database';
+import { prepared } from '@/server/platform/prepared';
 import { found, Refusal } from '@/server/platform/refusal';
 
 import { messagePosted, threadRead } from './delivery';
 import { presentMessage, requireOwnThread } from './history';
-import { includes, otherThan, readSeqOf } from './sides';
+import { includes } from './sides';
 import { messages, threads } from './tables';
+import { advanceReadSeq } from './unread';
+
+const given = sql.placeholder;
 
 /** Holding a thread's row makes its messages take their numbers one at a time. */
-async function lockThread(tx: Context, senderId: string, threadId: string) {
-  return found(
-    await tx.db
-      .select({ thread: threads, isWelcome: notBlocked(threads.buyerId, threads.sellerId) })
-      .from(threads)
-      .where(and(eq(threads.id, threadId), includes(senderId)))
-      .for('no key update'),
+const lockThread = prepared((db) =>
+  db
+    .select({ thread: threads, isWelcome: notBlocked(threads.buyerId, threads.sellerId) })
+    .from(threads)
+    .where(and(eq(threads.id, given('threadId')), includes(given('senderId'))))
+    .for('no key update')
+    .prepare('lock_thread'),
+);
+
+const findEarlier = prepared((db) =>
+  db
+    .select()
+    .from(messages)
+    .where(and(eq(messages.senderId, given('senderId')), eq(messages.threadId, given('threadId')), eq(messages.clientId, given('clientId'))))
+    .prepare('find_earlier_message'),
+);
+
+const append = prepared((db) => {
+  const advanced = db.$with('advanced').as(
+    db
+      .update(threads)
+      .set({
+        lastSeq: sql`${given('seq')}`,
+        lastMessageAt: sql`${given('createdAt')}`,
+        buyerReadSeq: sql`${given('buyerReadSeq')}`,
+        sellerReadSeq: sql`${given('sellerReadSeq')}`,
+      })
+      .where(eq(threads.id, given('threadId'))),
   );
-}
+  return db
+    .with(advanced)
+    .insert(messages)
+    .values({
+      threadId: given('threadId'),
+      seq: given('seq'),
+      senderId: given('senderId'),
+      clientId: given('clientId'),
+      text: given('text'),
+      photoUrl: given('photoUrl'),
+      createdAt: given('createdAt'),
+    })
+    .returning()
+    .prepare('append_message');
+});
 
 /** Stores a message and announces it. Sent again, it is returned as stored and not announced. */
 export function postMessage(
@@ -32,18 +71,10 @@ export function postMessage(
   { threadId, clientId, text, photoUrl }: MessageInput,
 ): Promise<{ message: Message; isRepeat: boolean }> {
   return transaction(ctx, async (tx) => {
-    const { thread, isWelcome } = await lockThread(tx, senderId, threadId);
+    const identity = { threadId, senderId, clientId };
+    const { thread, isWelcome } = found(await lockThread(tx).execute(identity));
     // Before the refusals: a message that got through must never be reported as refused.
-    const [earlier] = await tx.db
-      .select()
-      .from(messages)
-      .where(
-        and(
-          eq(messages.senderId, senderId),
-          eq(messages.threadId, threadId),
-          eq(messages.clientId, clientId),
-        ),
-      );
+    const [earlier] = await findEarlier(tx).execute(identity);
     if (earlier) return { message: presentMessage(earlier), isRepeat: true };
 
     const { buyerId, sellerId, listingId, requirementId, lastSeq } = thread;
@@ -61,19 +92,10 @@ export function postMessage(
       readerId: recipientId,
     });
 
-    const [seq, createdAt] = [lastSeq + 1, tx.now()];
-    const row = found(
-      await tx.db
-        .insert(messages)
-        .values({ threadId, seq, senderId, clientId, text, photoUrl, createdAt })
-        .returning(),
-    );
+    const seq = lastSeq + 1;
     // A message from an outbox may overtake some that its sender has not seen. Those stay unread.
-    const isUpToDate = thread[ownReadSeq] === lastSeq;
-    await tx.db
-      .update(threads)
-      .set({ lastSeq: seq, lastMessageAt: createdAt, ...(isUpToDate && { [ownReadSeq]: seq }) })
-      .where(eq(threads.id, threadId));
+    if (thread[ownReadSeq] === lastSeq) thread[ownReadSeq] = seq;
+    const row = found(await append(tx).execute({ ...thread, ...identity, seq, text, photoUrl, createdAt: tx.now() }));
     if (seq === 1) {
       const buyer = found(await tx.db.select().from(profiles).where(eq(profiles.id, buyerId)));
       await recordEvent(tx, buyer, {
@@ -89,22 +111,12 @@ export function postMessage(
   });
 }
 
-/** Moves a member's place in a thread forward, never back and never past its end. */
 export async function markRead(
   ctx: Context,
   readerId: string,
   { threadId, seq }: Reading,
 ): Promise<void> {
-  const place = sql`least(${seq}, ${threads.lastSeq})`;
-  const { buyerId, sellerId, buyerReadSeq, sellerReadSeq } = threads;
-  const [moved] = await ctx.db
-    .update(threads)
-    .set({
-      buyerReadSeq: sql`case when ${eq(buyerId, readerId)} then ${place} else ${buyerReadSeq} end`,
-      sellerReadSeq: sql`case when ${eq(sellerId, readerId)} then ${place} else ${sellerReadSeq} end`,
-    })
-    .where(and(eq(threads.id, threadId), includes(readerId), lt(readSeqOf(readerId), place)))
-    .returning({ seq: readSeqOf(readerId), otherId: otherThan(readerId) });
+  const [moved] = await advanceReadSeq(ctx).execute({ threadId, memberId: readerId, seq });
   if (moved) await threadRead.send(ctx, { threadId, readerId, ...moved });
   else await requireOwnThread(ctx, readerId, threadId);
 }

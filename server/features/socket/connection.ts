@@ -13,11 +13,18 @@ import type { InTurn } from '@/server/platform/turns';
 import { answerFrame, errorFrame, readFrame, type HeardFrame } from './frames';
 
 const AUTH_DEADLINE_MS = 10_000;
+const RECHECK_AFTER_MS = 60_000;
 const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 const MAX_SOCKETS_PER_MEMBER = 50;
 
 const signInRequired = () => new Refusal(401, 'refusals.sign_in_required');
-const isApproved = ({ profile }: Me) => profile?.verificationStatus === 'approved';
+const isApproved = (member: Me | null) => member?.profile?.verificationStatus === 'approved';
+
+/** Every other change of standing is signalled, so only the clock can outdate a reading. */
+function nextCheckOf({ subscription }: Me, now: Date): number {
+  const planEnds = subscription?.active ? Date.parse(subscription.expiresAt) : 0;
+  return Math.min(planEnds, now.getTime() + RECHECK_AFTER_MS);
+}
 
 /** Serves one socket, from the frame that signs it in until it closes. */
 export function serveSocket(ctx: Context, socket: WebSocket, inMembersTurn: InTurn): void {
@@ -46,18 +53,23 @@ export function serveSocket(ctx: Context, socket: WebSocket, inMembersTurn: InTu
     if (!isOpen()) return;
     clearTimeout(authDeadline);
 
-    let wasApproved = isApproved(admitted);
+    let known: Caller | null = admitted;
+    // A change signalled during that first reading reached no socket, so it is not relied on.
+    let holdsUntil = 0;
+    const recheck = async () => {
+      const caller = await authenticate(ctx, token);
+      if (!caller) refuse(signInRequired());
+      else if (isApproved(known) && !isApproved(caller)) socket.close(CLOSE_CODES.approvalRevoked);
+      known = caller;
+      holdsUntil = caller ? nextCheckOf(caller, ctx.now()) : Infinity;
+      return caller;
+    };
     connection = {
       memberId: admitted.id,
       send,
       close: (code) => socket.close(code),
-      async recheck() {
-        const caller = await authenticate(ctx, token);
-        if (!caller) refuse(signInRequired());
-        else if (isApproved(caller)) wasApproved = true;
-        else if (wasApproved) socket.close(CLOSE_CODES.approvalRevoked);
-        return caller;
-      },
+      recheck,
+      standing: async () => (ctx.now().getTime() < holdsUntil ? known : recheck()),
     };
     ctx.sockets.add(connection);
     for (const oldest of ctx.sockets.connectionsOf(admitted.id).slice(0, -MAX_SOCKETS_PER_MEMBER))

@@ -51,9 +51,10 @@ export const socket: Feature = {
   },
   listeners: [
     accessChanged.listener((ctx, { memberId }) =>
-      ctx.sockets.deliver<ServerFrame>(memberId, 'account', async () => [
-        { type: 'access:changed' },
-      ]),
+      ctx.sockets.deliver<ServerFrame>(memberId, 'account', async () => {
+        for (const connection of ctx.sockets.connectionsOf(memberId)) await connection.recheck();
+        return [{ type: 'access:changed' }];
+      }),
     ),
   ],
 };

@@ -22,7 +22,13 @@ const SAPPHIRE = {
 
 export const letPass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 export const goTo = (href) => act(async () => router.navigate(href));
-export const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
+
+/** Presses a control, and lets what that starts run as far as it can without waiting. */
+export async function press(name) {
+  const control = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(control));
+  await letPass(0);
+}
 
 export async function signIn({ email }) {
   fireEvent.changeText(await screen.findByLabelText('Work email'), email);

@@ -19,7 +19,7 @@ test('after a cold start offline, what was seen opens read-only and an unsent me
   launch();
   await screen.findByText('3.04 ct Sapphire');
   await goTo('/messages');
-  fireEvent.press(await screen.findByText('It is unheated.'));
+  await press(/It is unheated/);
   await write('Which lab?');
   await screen.findByLabelText('Sent');
   await loseSignal();
@@ -77,7 +77,7 @@ test('an unsent message outlasts an expired token, and a tap sends it', async ()
   await letPass(5);
 
   socket.answer = backend.answerFrame;
-  fireEvent.press(screen.getByText(NOT_SENT));
+  await press(NOT_SENT);
   expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
   expect(textsOn(backend)).toEqual(['It is unheated.', 'Still there?']);
 });
@@ -95,7 +95,7 @@ test('signing out warns of unsent messages, and then leaves nothing on the phone
   const secrets = ['It is unheated.', 'Our limit', 'A draft', 'Loupe & Tongs'];
   for (const secret of secrets) expect(await everythingStored()).toContain(secret);
 
-  fireEvent.press(screen.getByText('Sign out'));
+  await press(/Sign out/);
   expect(await screen.findByText(/1 message has not been sent yet/)).toBeOnTheScreen();
   await press(/Discard/i);
   await screen.findByLabelText('Work email');
