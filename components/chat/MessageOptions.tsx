@@ -36,7 +36,8 @@ export function MessageOptions({ bubble, onClose }: { bubble: Bubble; onClose():
       )}
       <Column>
         {!!text && (
-          <Button variant="tinted"
+          <Button
+            variant="tinted"
             icon="copy-outline"
             label={t('chat.message.copy')}
             onPress={closingAfter(copy)}
@@ -44,12 +45,14 @@ export function MessageOptions({ bubble, onClose }: { bubble: Bubble; onClose():
         )}
         {unsent && isStuck(progress) && (
           <>
-            <Button variant="tinted"
+            <Button
+              variant="tinted"
               icon="refresh"
               label={t('chat.message.resend')}
               onPress={closingAfter(() => outbox.retry(unsent))}
             />
-            <Button variant="tinted"
+            <Button
+              variant="tinted"
               icon="trash-outline"
               tone="danger"
               label={t('chat.message.discard')}
@@ -58,7 +61,8 @@ export function MessageOptions({ bubble, onClose }: { bubble: Bubble; onClose():
           </>
         )}
         {!progress && !!message?.senderId && (
-          <Button variant="tinted"
+          <Button
+            variant="tinted"
             icon="flag-outline"
             tone="orange"
             label={t('chat.message.report')}

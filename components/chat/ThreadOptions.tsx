@@ -33,13 +33,15 @@ export function ThreadOptions({ thread, other }: { thread: Thread; other: Compan
       <Sheet visible={sheet === 'options'} title={other.companyName} onClose={close}>
         <Column>
           {thread.side === 'buyer' && (
-            <RowCard style={styles.option}
+            <RowCard
+              style={styles.option}
               icon="diamond-outline"
               title={t('chat.thread.viewCompany')}
               onPress={viewCompany}
             />
           )}
-          <RowCard style={styles.option}
+          <RowCard
+            style={styles.option}
             icon="flag-outline"
             tone="orange"
             title={t('chat.thread.report')}
@@ -47,7 +49,8 @@ export function ThreadOptions({ thread, other }: { thread: Thread; other: Compan
             onPress={() => setSheet('report')}
           />
           {thread.closedReason !== 'you_blocked' && (
-            <RowCard style={styles.option}
+            <RowCard
+              style={styles.option}
               icon="ban-outline"
               tone="danger"
               title={t('chat.block.action')}

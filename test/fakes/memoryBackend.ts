@@ -23,7 +23,15 @@ const FAULTS = {
  * test/server/contract.test.ts holds the two together.
  */
 export function memoryBackend() {
-  const data = { members: [], listings: [], events: [], requirements: [], offers: [], submissions: [], threads: [] };
+  const data = {
+    members: [],
+    listings: [],
+    events: [],
+    requirements: [],
+    offers: [],
+    submissions: [],
+    threads: [],
+  };
   const tokens = new Map();
   const routesAnswered = new Set();
   let faults = [];
@@ -51,13 +59,16 @@ export function memoryBackend() {
 
   async function send(request, headers) {
     const fault = faults.findLast(({ paths }) => paths.test(request.path)) ?? {};
-    if (fault.delayMs) await new Promise((resolve) => setTimeout(resolve, Math.min(fault.delayMs, TIMEOUT_MS)));
+    if (fault.delayMs)
+      await new Promise((resolve) => setTimeout(resolve, Math.min(fault.delayMs, TIMEOUT_MS)));
     if (fault.delayMs >= TIMEOUT_MS) return { status: null, cause: 'timeout' };
     if (fault.unreachable) return { status: null, cause: 'unreachable' };
     try {
       if (fault.status) throw FAULTS[fault.status];
       const result = answer(request, tokens.get(headers.Authorization?.replace('Bearer ', '')));
-      return result ? { status: 200, data: JSON.parse(JSON.stringify(result)) } : { status: 204, data: '' };
+      return result
+        ? { status: 200, data: JSON.parse(JSON.stringify(result)) }
+        : { status: 204, data: '' };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       return { status: error.status, data: error.toBody('en') };

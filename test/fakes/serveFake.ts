@@ -8,7 +8,10 @@ import { WebSocketServer } from 'ws';
 export async function serveFake(backend) {
   const app = express().use(cors(), express.json(), async (request, response) => {
     const { method, path, query: params, body } = request;
-    const reply = await backend.send({ method, path, params, body }, { Authorization: request.get('Authorization') });
+    const reply = await backend.send(
+      { method, path, params, body },
+      { Authorization: request.get('Authorization') },
+    );
     if (reply.status) response.status(reply.status).send(reply.data);
     else response.destroy();
   });
@@ -19,7 +22,8 @@ export async function serveFake(backend) {
       const frame = JSON.parse(String(text));
       token ??= frame.token;
       const type = { auth: 'ready', ping: 'pong' }[frame.type];
-      for (const answer of type ? [{ type }] : backend.answerFrame(frame, token)) socket.send(JSON.stringify(answer));
+      for (const answer of type ? [{ type }] : backend.answerFrame(frame, token))
+        socket.send(JSON.stringify(answer));
     });
   });
   await once(server, 'listening');

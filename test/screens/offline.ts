@@ -15,7 +15,8 @@ async function write(text) {
 const textsOn = ({ data }) => data.threads[0].messages.map(({ text }) => text);
 
 test('after a cold start offline, what was seen opens read-only and an unsent message still goes', async () => {
-  const { launch, backend, listingId, threadId, sellerWrites, loseSignal, regainSignal } = await newPhone();
+  const { launch, backend, listingId, threadId, sellerWrites, loseSignal, regainSignal } =
+    await newPhone();
   launch();
   await screen.findByText('3.04 ct Sapphire');
   await goTo('/messages');
@@ -66,7 +67,9 @@ test('frames that are lost or doubled leave each message shown once, even if the
 
 test('an unsent message outlasts an expired token, and a tap sends it', async () => {
   const { launch, backend, socket, buyer, threadId } = await newPhone();
-  socket.answer = ({ clientId }) => [{ type: 'error', status: 401, code: 'sign_in_required', clientId }];
+  socket.answer = ({ clientId }) => [
+    { type: 'error', status: 401, code: 'sign_in_required', clientId },
+  ];
   launch(`/chat/${threadId}`);
   await write('Still there?');
   backend.endSessions();
@@ -84,7 +87,8 @@ test('an unsent message outlasts an expired token, and a tap sends it', async ()
 
 test('signing out warns of unsent messages, and then leaves nothing on the phone', async () => {
   const { launch, threadId, loseSignal } = await newPhone();
-  const everythingStored = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const everythingStored = async () =>
+    String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   launch(`/chat/${threadId}`);
   await screen.findByText('It is unheated.');
   await loseSignal();

@@ -13,7 +13,12 @@ async function expectToRender(screens) {
 }
 
 describe('the main screens render', () => {
-  const WANTED = { species: 'sapphire', caratMin: 2, caratMax: 4, deadline: new Date(Date.now() + 864e6).toISOString().slice(0, 10) };
+  const WANTED = {
+    species: 'sapphire',
+    caratMin: 2,
+    caratMax: 4,
+    deadline: new Date(Date.now() + 864e6).toISOString().slice(0, 10),
+  };
 
   test('for a buyer', async () => {
     const { launch, buyer, listingId, threadId } = await newPhone();

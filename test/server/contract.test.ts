@@ -62,7 +62,13 @@ async function transcriptOf({ url, enrol, upload, settle = async () => {} }) {
   await call('seller', `POST /listings/${listingId}`, STONE);
   await call('seller', `PATCH /listings/${listingId}`, { status: 'active' });
   await call('seller', `PATCH /listings/${listingId}`, { status: 'active', photos });
-  await call('seller', `POST /listings/${randomUUID()}`, { ...STONE, species: 'spinel', carat: 4, status: 'active', photos });
+  await call('seller', `POST /listings/${randomUUID()}`, {
+    ...STONE,
+    species: 'spinel',
+    carat: 4,
+    status: 'active',
+    photos,
+  });
   await call('seller', 'GET /listings/mine');
   await call('seller', 'GET /listings/mine/counts');
   await call('buyer', 'GET /listings?sort=carat_asc');
@@ -80,7 +86,11 @@ async function transcriptOf({ url, enrol, upload, settle = async () => {} }) {
   await settle();
   await call('seller', 'GET /requirements/incoming');
   for (const offeredPrice of [4800, 4600])
-    await call('seller', `POST /requirements/${requirement.id}/responses`, { listingId, offeredPrice, currency: 'USD' });
+    await call('seller', `POST /requirements/${requirement.id}/responses`, {
+      listingId,
+      offeredPrice,
+      currency: 'USD',
+    });
   await call('buyer', 'GET /requirements');
 
   const { id: threadId } = await call('buyer', 'POST /threads', { listingId });
@@ -92,7 +102,8 @@ async function transcriptOf({ url, enrol, upload, settle = async () => {} }) {
   await call('seller', `GET /threads/${threadId}/messages?sort=newest`);
   const sellerSocket = await openSocket(url, members.seller);
   sellerSocket.send({ type: 'thread:read', threadId, seq: 1 });
-  for (const type of ['thread:read', 'unread:count']) transcript.push(comparable(await sellerSocket.next(type)));
+  for (const type of ['thread:read', 'unread:count'])
+    transcript.push(comparable(await sellerSocket.next(type)));
   await call('seller', 'GET /threads/unread');
   await call('buyer', `GET /threads/${threadId}`);
   return transcript;
@@ -107,7 +118,11 @@ test('the in-memory backend answers as the real server does, on every route that
     enrol: backend.enrol,
     upload: (_member, purpose) => `/${purpose === 'listing' ? 'photos' : 'files'}/${randomUUID()}`,
   });
-  const real = await transcriptOf({ ...market, enrol: market.buyer, upload: (member, purpose) => member.upload(purpose) });
+  const real = await transcriptOf({
+    ...market,
+    enrol: market.buyer,
+    upload: (member, purpose) => member.upload(purpose),
+  });
 
   expect(fake).toEqual(real);
   expect(backend.routesAnswered).toEqual(new Set(Object.keys(ROUTES)));

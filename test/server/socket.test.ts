@@ -75,7 +75,10 @@ test('malformed and oversized frames are refused, and harm nobody else', async (
 test('a plan that runs out stops an open socket sending and hearing at once', async () => {
   const { buyer, seller, threadId } = await openConversation(market);
   const soon = addSeconds(market.clock.now(), 30);
-  await market.query(`update subscriptions set expires_at = $1 where profile_id = $2`, [soon, buyer.id]);
+  await market.query(`update subscriptions set expires_at = $1 where profile_id = $2`, [
+    soon,
+    buyer.id,
+  ]);
   const lapsed = await openSocket(market.url, buyer);
   expect(await lapsed.say(threadId, 'In time')).toMatchObject({ seq: 1 });
   market.clock.set(soon);

@@ -41,7 +41,8 @@ export const blocking: Feature = {
     route('DELETE', '/blocks/:memberId', 'profile', async ({ ctx, caller, params }) => {
       const [lifted] = await ctx.db
         .delete(blocks)
-        .where(and(eq(blocks.blockerId, caller.id), eq(blocks.blockedId, params.memberId))).returning({ memberId: blocks.blockedId });
+        .where(and(eq(blocks.blockerId, caller.id), eq(blocks.blockedId, params.memberId)))
+        .returning({ memberId: blocks.blockedId });
       // Their open threads would otherwise stay without a composer.
       if (lifted) await accessChanged.send(ctx, lifted);
     }),

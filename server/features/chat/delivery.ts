@@ -23,7 +23,13 @@ export const threadRead = defineSignal<{
   seq: number;
 }>('thread-read');
 
-const messageById = prepared((db) => db.select().from(messages).where(eq(messages.id, sql.placeholder('id'))).prepare('message_by_id'));
+const messageById = prepared((db) =>
+  db
+    .select()
+    .from(messages)
+    .where(eq(messages.id, sql.placeholder('id')))
+    .prepare('message_by_id'),
+);
 
 async function messageFrame(ctx: Context, id: string): Promise<ServerFrame> {
   const row = found(await messageById(ctx).execute({ id }));

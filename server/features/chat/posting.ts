@@ -32,7 +32,13 @@ const findEarlier = prepared((db) =>
   db
     .select()
     .from(messages)
-    .where(and(eq(messages.senderId, given('senderId')), eq(messages.threadId, given('threadId')), eq(messages.clientId, given('clientId'))))
+    .where(
+      and(
+        eq(messages.senderId, given('senderId')),
+        eq(messages.threadId, given('threadId')),
+        eq(messages.clientId, given('clientId')),
+      ),
+    )
     .prepare('find_earlier_message'),
 );
 
@@ -95,7 +101,16 @@ export function postMessage(
     const seq = lastSeq + 1;
     // A message from an outbox may overtake some that its sender has not seen. Those stay unread.
     if (thread[ownReadSeq] === lastSeq) thread[ownReadSeq] = seq;
-    const row = found(await append(tx).execute({ ...thread, ...identity, seq, text, photoUrl, createdAt: tx.now() }));
+    const row = found(
+      await append(tx).execute({
+        ...thread,
+        ...identity,
+        seq,
+        text,
+        photoUrl,
+        createdAt: tx.now(),
+      }),
+    );
     if (seq === 1) {
       const buyer = found(await tx.db.select().from(profiles).where(eq(profiles.id, buyerId)));
       await recordEvent(tx, buyer, {

@@ -33,7 +33,13 @@ export const advanceReadSeq = prepared((db) => {
       buyerReadSeq: sql`case when ${eq(buyerId, memberId)} then ${place} else ${buyerReadSeq} end`,
       sellerReadSeq: sql`case when ${eq(sellerId, memberId)} then ${place} else ${sellerReadSeq} end`,
     })
-    .where(and(eq(threads.id, sql.placeholder('threadId')), includes(memberId), lt(readSeqOf(memberId), place)))
+    .where(
+      and(
+        eq(threads.id, sql.placeholder('threadId')),
+        includes(memberId),
+        lt(readSeqOf(memberId), place),
+      ),
+    )
     .returning({ seq: readSeqOf(memberId), otherId: otherThan(memberId) })
     .prepare('advance_read_seq');
 });

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { byId, companyOf, now, page } from './records';
 
-const threadsOf = (data, me) => data.threads.filter(({ participantIds }) => participantIds.includes(me.id));
+const threadsOf = (data, me) =>
+  data.threads.filter(({ participantIds }) => participantIds.includes(me.id));
 
 function present(data, { messages, readSeqs, ...thread }, me) {
   const otherId = thread.participantIds.find((id) => id !== me.id);
@@ -31,7 +32,10 @@ export function answerFrame(data, me, { type, threadId, seq, clientId, text, pho
   const { messages, readSeqs } = byId(threadsOf(data, me), threadId);
   if (type === 'thread:read') {
     readSeqs[me.id] = seq;
-    return [{ type, threadId, readerId: me.id, seq }, { type: 'unread:count', ...unreadOf(data, me) }];
+    return [
+      { type, threadId, readerId: me.id, seq },
+      { type: 'unread:count', ...unreadOf(data, me) },
+    ];
   }
   const stored = () => messages.find((one) => one.clientId === clientId && one.senderId === me.id);
   if (!stored()) {

@@ -16,7 +16,14 @@ function asIncoming(data, requirement, me) {
   );
   const response = offerBy(data, requirement, me);
   const matchPhotos = stones.map(({ photos }) => photos[0]);
-  return { ...requirement, matchCount: stones.length, matchPhotos, isSpecialty: false, isNew: !response, response };
+  return {
+    ...requirement,
+    matchCount: stones.length,
+    matchPhotos,
+    isSpecialty: false,
+    isNew: !response,
+    response,
+  };
 }
 
 export const finderRoutes = {
@@ -39,7 +46,11 @@ export const finderRoutes = {
     );
   },
   'GET /requirements/incoming seller': ({ data, me }) =>
-    page(data.requirements.map((one) => asIncoming(data, one, me)).filter(({ matchCount }) => matchCount > 0)),
+    page(
+      data.requirements
+        .map((one) => asIncoming(data, one, me))
+        .filter(({ matchCount }) => matchCount > 0),
+    ),
   'POST /requirements/:id/responses seller'({ data, me, id, body }) {
     const terms = parse(offerSchema, body);
     const earlier = offerBy(data, byId(data.requirements, id), me);

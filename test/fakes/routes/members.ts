@@ -25,7 +25,8 @@ export const memberRoutes = {
   'GET /health': () => ({ status: 'ok' }),
   'POST /auth/login'({ data, body, signIn }) {
     const member = data.members.find(({ email }) => email === body.email);
-    if (!member || body.password !== FAKE_PASSWORD) throw new Refusal(401, 'auth.refusals.wrong_credentials');
+    if (!member || body.password !== FAKE_PASSWORD)
+      throw new Refusal(401, 'auth.refusals.wrong_credentials');
     return { token: signIn(member) };
   },
   'GET /me account': ({ me }) => me,

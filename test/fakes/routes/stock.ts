@@ -56,7 +56,9 @@ export const stockRoutes = {
     return {
       total: items.length,
       facets: {
-        ...eachOf(FACETS, (facet) => eachOf(valuesOf(facet), (value) => countOf(items, facet, value))),
+        ...eachOf(FACETS, (facet) =>
+          eachOf(valuesOf(facet), (value) => countOf(items, facet, value)),
+        ),
         lot: { single: items.length },
       },
       caratHistogram: CARAT_STOPS.map((stop) => items.filter((one) => barOf(one) === stop).length),

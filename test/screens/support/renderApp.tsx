@@ -41,7 +41,11 @@ export async function newPhone(signedInAs = 'buyer') {
   const backend = memoryBackend();
   const socket = scriptedSocket(backend.answerFrame);
   const buyer = backend.enrol();
-  const seller = backend.enrol({ plan: 'pro', sellerStatus: 'approved', companyName: 'Facet House' });
+  const seller = backend.enrol({
+    plan: 'pro',
+    sellerStatus: 'approved',
+    companyName: 'Facet House',
+  });
   const { id: listingId } = seller.post(`/listings/${randomUUID()}`, SAPPHIRE);
   const { id: threadId } = buyer.post('/threads', { listingId });
   /** Gives the frames that announce it, for the test to emit or to lose. */
