@@ -10,7 +10,9 @@ import { toast } from '@/utils/toast';
 export function MessageSellerButton({
   listingId,
   ...look
-}: { listingId: string } & Partial<Pick<ButtonProps, 'label' | 'variant' | 'compact' | 'style'>>) {
+}: { listingId: string } & Partial<
+  Pick<ButtonProps, 'label' | 'icon' | 'variant' | 'compact' | 'style'>
+>) {
   const { t } = useTranslation();
   const [openThread, { isLoading }] = useOpenListingThreadMutation();
 
