@@ -1,8 +1,8 @@
 import { obstacleTo, type Gate } from '@/domain/access';
 import { CLOSE_CODES } from '@/domain/chat';
-import type { Me } from '@/domain/member';
 import type { Frame } from '@/domain/wire';
 
+import type { Caller } from './route';
 import { createTurns } from './turns';
 
 export interface Connection {
@@ -10,9 +10,9 @@ export interface Connection {
   send<Sent extends Frame>(frame: Sent): void;
   close(code: number): void;
   /** Reads the member anew. A session that has ended gives null, and closes the socket. */
-  recheck(): Promise<Me | null>;
+  recheck(): Promise<Caller | null>;
   /** The same, without a query while the last reading still holds. */
-  standing(): Promise<Me | null>;
+  standing(): Promise<Caller | null>;
 }
 
 /** The signed-in sockets of this process. Signals carry word between processes. */

@@ -28,7 +28,7 @@ function nextCheckOf({ subscription }: Me, now: Date): number {
 
 /** Serves one socket, from the frame that signs it in until it closes. */
 export function serveSocket(ctx: Context, socket: WebSocket, inMembersTurn: InTurn): void {
-  let connection: ({ recheck(): Promise<Caller | null> } & Connection) | undefined;
+  let connection: Connection | undefined;
   let backlog = Promise.resolve();
   const authDeadline = setTimeout(() => refuse(signInRequired()), AUTH_DEADLINE_MS);
   const isOpen = () => socket.readyState === socket.OPEN;
@@ -80,10 +80,11 @@ export function serveSocket(ctx: Context, socket: WebSocket, inMembersTurn: InTu
   async function act(frame: HeardFrame) {
     if (!connection) return admit(frame);
     if (frame.type === 'ping') return send({ type: 'pong' });
-    const { memberId, recheck } = connection;
+    const { memberId, recheck, standing } = connection;
     // However many sockets a member floods, their frames hold one database connection.
     await inMembersTurn(memberId, async () => {
-      const caller = await recheck();
+      // A message must not slip in between a change of standing and its signal. A receipt may.
+      const caller = await (frame.type === 'thread:read' ? standing() : recheck());
       const answer = caller && (await answerFrame(ctx, caller, frame));
       if (answer) send(answer);
     });
