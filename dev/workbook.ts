@@ -20,6 +20,7 @@ export function workbookOf(sheets: Record<string, Cell[][]>): Uint8Array {
   function cellXml(cell: Cell, address: string): string {
     if (cell === null || cell === '') return '';
     if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
+    if (cell === '#N/A') return `<c r="${address}" t="e"><v>${cell}</v></c>`;
     if (typeof cell === 'string') {
       texts.set(cell, texts.get(cell) ?? texts.size);
       return `<c r="${address}" t="s"><v>${texts.get(cell)}</v></c>`;

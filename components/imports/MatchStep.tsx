@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, OptionField, RowCard, Text } from '@/components/ui';
-import { withAnswer, type Question } from '@/domain/imports';
+import { withAnswer, type ImportChoices, type Question } from '@/domain/imports';
 
 import { ColumnsCard } from './ColumnsCard';
 import { DefaultQuestions } from './DefaultQuestions';
@@ -29,6 +29,13 @@ export function MatchStep({ flow, opened }: StepProps) {
     opened,
     onAnswer: (question, answer) => flow.change(withAnswer(settings, question, answer)),
   };
+
+  function correct(columns: ImportChoices['columns']) {
+    const corrected = { ...settings, choices: { ...settings.choices, columns } };
+    // Kept at once, so that a failed reading loses none of them.
+    flow.change(corrected);
+    void flow.read(file, corrected);
+  }
 
   const footer = (
     <>
@@ -77,9 +84,7 @@ export function MatchStep({ flow, opened }: StepProps) {
       <ColumnsCard
         columns={preview.columns}
         corrections={settings.choices.columns ?? []}
-        onCorrect={(columns) =>
-          flow.read(file, { ...settings, choices: { ...settings.choices, columns } })
-        }
+        onCorrect={correct}
       />
       {preview.isRemembered && <Banner icon="bookmark" message={t('imports.match.remembered')} />}
       <NumberQuestions {...asking} />

@@ -4,14 +4,13 @@ import { FlatList, StyleSheet } from 'react-native';
 import {
   Banner,
   Button,
-  Card,
   centred,
   Column,
+  Field,
   RowCard,
   RowsSkeleton,
   Screen,
   Segmented,
-  Text,
   useLeaveGuard,
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
@@ -51,8 +50,7 @@ function Summary({ photos }: { photos: PhotoBatch }) {
         message={someOf(unmatched, 30)}
       />
       {withPhotos.length > 0 && mayChoose && (
-        <Card>
-          <Text variant="label">{existing}</Text>
+        <Field label={existing}>
           <Segmented
             label={existing}
             options={EXISTING_MODES.map((value) => ({
@@ -62,7 +60,7 @@ function Summary({ photos }: { photos: PhotoBatch }) {
             value={photos.mode}
             onChange={photos.setMode}
           />
-        </Card>
+        </Field>
       )}
     </Column>
   );

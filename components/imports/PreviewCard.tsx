@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WantedGem } from '@/components/finder/WantedGem';
-import { Badge, Card, Icon, Row, Text, type IconName } from '@/components/ui';
+import { Badge, Card, Column, Icon, Row, Text, type IconName } from '@/components/ui';
 import { SPACE, type ColourName } from '@/constants/theme';
 import type { PreviewRow, StoneField } from '@/domain/imports';
 import { BLANK_LISTING } from '@/domain/listing';
@@ -77,49 +77,46 @@ function Understood({ row: { line, listing, outcome } }: { row: PreviewRow }) {
   };
   const isSound = outcome !== 'faulty';
   const report = [words.value('certLab', listing), listing.certNumber].filter(Boolean).join(' ');
+  const looks = {
+    species: species ?? 'other',
+    varieties: listOf(listing.variety),
+    colours: listOf(listing.colour),
+    shapes: listOf(listing.shape),
+  };
   return (
-    <Row gap={SPACE.between} align="flex-start">
-      <WantedGem
-        wanted={{
-          species: species ?? 'other',
-          varieties: listOf(listing.variety),
-          colours: listOf(listing.colour),
-          shapes: listOf(listing.shape),
-        }}
-      />
-      <View style={styles.fill}>
-        <Text variant="caption" colour="secondary">
-          {dotted(t('imports.review.line', { line }), listing.stockNumber)}
-        </Text>
-        <Row wrap spread>
+    <Column gap={SPACE.small}>
+      <Row gap={SPACE.between}>
+        <WantedGem wanted={looks} size={44} />
+        <View style={styles.fill}>
           <Text weight="semibold">{text.title(stone)}</Text>
-          {isSound && (
-            <Text weight="bold" colour="brand">
+          <Text variant="caption" colour="secondary">
+            {dotted(t('imports.review.line', { line }), listing.stockNumber)}
+          </Text>
+        </View>
+        {isSound && (
+          <View style={styles.price}>
+            <Text weight="bold" colour="brand" align="right">
               {text.price(stone)}
             </Text>
-          )}
-        </Row>
-        {isSound && (
-          <Row align="flex-start">
-            <Text variant="caption" colour="secondary" style={styles.fill}>
-              {dotted(
-                text.lot(stone),
-                text.look(stone),
-                species !== 'diamond' && words.value('clarity', listing),
-                text.provenance(stone),
-                report,
-              )}
-            </Text>
-            <Text variant="caption" colour="secondary">
+            <Text variant="caption" colour="secondary" align="right">
               {text.perCarat(stone)}
             </Text>
-          </Row>
+          </View>
         )}
-        {listing.labGrown && (
-          <Badge tone="orange" label={t('common.labGrown')} style={styles.badge} />
-        )}
-      </View>
-    </Row>
+      </Row>
+      {isSound && (
+        <Text variant="caption" colour="secondary">
+          {dotted(
+            text.lot(stone),
+            text.look(stone),
+            species !== 'diamond' && words.value('clarity', listing),
+            text.provenance(stone),
+            report,
+          )}
+        </Text>
+      )}
+      {listing.labGrown && <Badge tone="orange" label={t('common.labGrown')} />}
+    </Column>
   );
 }
 
@@ -166,6 +163,6 @@ export const PreviewCard = memo(function PreviewCard({ row }: { row: PreviewRow 
 const useStyles = themedStyles((colours) => ({
   card: { padding: SPACE.between },
   fill: { flex: 1 },
-  badge: { marginTop: SPACE.tight },
+  price: { maxWidth: '45%' },
   more: { gap: 6, paddingTop: SPACE.between, borderTopWidth: 1, borderTopColor: colours.border },
 }));

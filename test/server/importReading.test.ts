@@ -195,6 +195,10 @@ describe('nothing that would misprice a stone is guessed', () => {
       rows.map(({ listing, errors }) => (errors.currency ? 'asked' : listing.currency)),
     ).toEqual(['EUR', 'HKD', 'SGD', 'asked', 'asked', 'JPY']);
     expect(rows[5].listing.price).toBe(901);
+    const pesos = await firstRow(['Weight,$/ct', '1,900'], {
+      defaults: { species: 'emerald', currency: 'COP' },
+    });
+    expect(pesos.listing.currency).toBe('COP');
     const unsaid = await firstRow(['Weight,Total', '1,900'], { defaults: { species: 'ruby' } });
     expect(Object.keys(unsaid.errors)).toEqual(['currency']);
   });
@@ -312,6 +316,7 @@ test('a workbook’s numbers are exact, and what Excel has changed is named', as
       [4001, 1.1 + 0.1 * 7 - 0.65, 1.255],
       [{ value: 45717, format: 'date' }, 1, 900],
       [{ value: 12, format: 'padded' }, 1, 900],
+      ['R-4', 1, '#N/A'],
     ],
   });
   const { sheets, rows } = await seller.preview(file, { ...RUBIES, choices: { sheet: 'Rubies' } });
@@ -319,6 +324,7 @@ test('a workbook’s numbers are exact, and what Excel has changed is named', as
   expect(rows[0].listing).toMatchObject({ stockNumber: '4001', carat: 1.15, price: 1.26 });
   expect(rows[1].errors.stockNumber).toContain('into a date');
   expect(rows[2].errors.stockNumber).toContain('leading zeros');
+  expect(rows[3].errors).toEqual({ price: 'The spreadsheet shows the error #N/A here.' });
 });
 
 test('headers in unknown words can be given their fields', async () => {

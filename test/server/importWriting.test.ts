@@ -17,6 +17,7 @@ import {
 } from '@/domain/vocabulary';
 import { listings } from '@/server/features/listings/tables';
 import { freshMarketplace } from '@/test/support/freshMarketplace';
+import { openSocket } from '@/test/support/socketClient';
 import { importingSeller, stockForm } from '@/test/support/stockFiles';
 
 const market = freshMarketplace();
@@ -34,6 +35,9 @@ const LIST = [
   'R-2,Ruby,Oval,,EC,900',
 ];
 
+// One more than is written at a time.
+const LONG_LIST = ['SKU,Species,Weight', ...Array.from({ length: 501 }, (_, n) => `N${n},Ruby,1`)];
+
 test('good rows become drafts, and importing again adds nothing', async () => {
   expect(await seller.importFile(LIST)).toEqual(counts({ new: 3, faulty: 1 }));
   expect(await seller.importFile(LIST)).toEqual(counts({ unchanged: 3, faulty: 1 }));
@@ -50,13 +54,19 @@ test('imports sent together make no duplicates', async () => {
   expect(await seller.stones()).toHaveLength(3);
 });
 
+test('long work tells the seller how far it is', async () => {
+  const { next, socket } = await openSocket(market.url, seller);
+  await seller.preview(LONG_LIST);
+  expect(await next('import:progress')).toMatchObject({ done: expect.any(Number), total: 501 });
+  socket.close();
+});
+
 test('an import that fails part way saves nothing, and can be repeated', async () => {
-  const file = ['SKU,Species,Weight', ...Array.from({ length: 501 }, (_, n) => `N${n},Ruby,1`)];
   await market.query(`alter table listings add constraint breaks check (stock_number <> 'N500')`);
-  const { status } = await seller.send('POST', '/imports', stockForm(file));
+  const { status } = await seller.send('POST', '/imports', stockForm(LONG_LIST));
   await market.query('alter table listings drop constraint breaks');
   expect([status, await seller.stones()]).toEqual([500, []]);
-  expect(await seller.importFile(file)).toEqual(counts({ new: 501 }));
+  expect(await seller.importFile(LONG_LIST)).toEqual(counts({ new: 501 }));
 });
 
 test('a row with no stock number is known by its contents', async () => {

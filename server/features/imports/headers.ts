@@ -6,7 +6,8 @@ import { currenciesOf } from '@/domain/vocabulary/prices';
 const HEADERS: Record<ColumnField, string> = {
   stockNumber: `stock, stock no, stock id, stock code, stock ref, stk no, vendor stock no, sku, lot,
     lot no, lot id, inventory, inventory no, inventory id, ref, ref no, reference, reference no,
-    item no, item code, item id, stone no, stone id, packet no, product code, no de stock,
+    item no, item code, item id, stone no, stone id, packet no, packet, pkt, pkt no,
+    product code, no de stock,
     no de lot, 货号, 编号, 库存编号, รหัส, รหัสสินค้า`,
   species: `species, gem, gemstone, gem type, gemstone type, stone type, stone name, gem name,
     mineral, espece, pierre, 宝石, 宝石种类, 种类, ชนิด, ชนิดพลอย`,

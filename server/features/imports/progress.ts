@@ -17,7 +17,7 @@ export const progressListener = progressed.listener((ctx, { sellerId, frame }) =
 
 /** Tells the seller's sockets how far the work is. `ctx` must not be a transaction. */
 export function progressFor(ctx: Context, sellerId: string): Report {
-  let reportedAt = performance.now();
+  let reportedAt = -Infinity;
   return (stage, done, total) => {
     if (performance.now() - reportedAt < REPORT_EVERY_MS) return;
     reportedAt = performance.now();

@@ -1,3 +1,4 @@
+import { CURRENCIES } from '@/domain/money';
 import { foldText } from '@/domain/text';
 import { problem } from '@/domain/validation';
 import { currenciesOf } from '@/domain/vocabulary/prices';
@@ -5,6 +6,15 @@ import { currenciesOf } from '@/domain/vocabulary/prices';
 import { textOf } from './cells';
 import { askMeaning } from './readWords';
 import type { RowReading } from './rowReading';
+
+/** Pesos are written with a "$" too, so a seller who supplies one of them is believed. */
+const WRITTEN_AS_DOLLARS = CURRENCIES.filter((currency) =>
+  (1)
+    .toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' })
+    .includes('$'),
+);
+const widened = (codes: string[]) =>
+  codes.length > 1 && codes.includes('USD') ? WRITTEN_AS_DOLLARS : codes;
 
 interface Evidence {
   /** For each sign beside a price, the currencies that it allows. */
@@ -27,7 +37,7 @@ export function readCurrency(
   row: RowReading,
   { signs, isPriced, stored }: Evidence,
 ): string | null {
-  const [first, ...rest] = [...allowedByColumn(row), ...signs];
+  const [first, ...rest] = [...allowedByColumn(row), ...signs].map(widened);
   const allowed = first?.filter((code) => rest.every((codes) => codes.includes(code)));
   if (allowed?.length === 0) return row.fail('currency', problem('imports.faults.twoCurrencies'));
   if (allowed?.length === 1) return allowed[0] ?? null;

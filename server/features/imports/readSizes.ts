@@ -22,10 +22,7 @@ export function readCarat(row: RowReading): number | null {
   if (weight === null) return null;
   // Rounding 1.995 up would sell a stone under 2 ct as one of 2 ct.
   const carat = Big(weight).round(2, Big.roundDown).toNumber();
-  if (carat !== weight)
-    row.notices.push(
-      problem('imports.notices.caratCut', { value: String(weight), carat: carat.toFixed(2) }),
-    );
+  if (carat !== weight) row.notices.push(problem('imports.notices.caratCut', { weight, carat }));
   row.stated.carat = carat;
   return weight;
 }

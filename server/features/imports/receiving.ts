@@ -31,9 +31,13 @@ export async function receiveFile(call: Call<'seller', never>) {
   const file = new StockFile(table, settings);
   const report = progressFor(ctx, caller.id);
 
-  async function plan(within: Context, options?: { lock: boolean }) {
-    const stock = await storedStock(within, caller.id, options);
-    return planImport(file, { stock, homeMarket: caller.profile.country }, report);
+  /** A write is seen through. Other work stops when nobody waits for it any longer. */
+  async function plan(within: Context, { writes = false } = {}) {
+    const stock = await storedStock(within, caller.id, { lock: writes });
+    return planImport(file, { stock, homeMarket: caller.profile.country }, (...progress) => {
+      if (!writes && call.response.destroyed) throw new Error('The caller has gone.');
+      report(...progress);
+    });
   }
 
   return { file, layout, isRemembered, report, plan, sheets: sheets.map(({ name }) => name) };

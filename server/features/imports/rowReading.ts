@@ -33,6 +33,7 @@ const SOURCES: Partial<Record<FaultField, ColumnField[]>> = {
   depthMm: ['depthMm', 'measurements'],
 };
 const LONGEST_CELL = 250;
+const FORMULA_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|##+)$/;
 
 /** One row of a file, and all that has been read from it so far. */
 export class RowReading {
@@ -65,6 +66,8 @@ export class RowReading {
       this.fail(field, problem('imports.faults.twoColumns', values));
     }
     if (typeof cell !== 'string') return cell;
+    if (FORMULA_ERROR.test(cell))
+      return this.fail(field, problem('imports.faults.formulaError', { value: excerpt(cell) }));
     if (EXPONENT.test(cell) && isOneOf(NUMBER_FIELDS, field)) return Number(cell.replace(',', '.'));
     if (cell.length <= LONGEST_CELL) return cell;
     this.fail(field, problem('problems.tooLong', { max: LONGEST_CELL }));

@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache';
 
-import { LIMITS } from '@/domain/limits';
 import { meansLabGrown, readCell } from '@/domain/vocabulary/cells';
 
-const REMEMBERED_CELLS = 10_000;
+const REMEMBERED_CELLS = 5000;
+const LONGEST_REMARK = 1000;
 
 /** A list of thousands of stones repeats a few dozen words. */
 function memoised<Args extends unknown[], Result>(read: (...args: Args) => Result) {
@@ -23,4 +23,4 @@ const wordsMeanLabGrown = memoised(meansLabGrown);
 /** Numbers say nothing of it, and the letters of a link are there by chance. */
 export const saysLabGrown = (text: string) =>
   /\p{L}{2}/u.test(text) &&
-  wordsMeanLabGrown(text.slice(0, LIMITS.noteLength).replace(/https?:\S+/gi, ''));
+  wordsMeanLabGrown(text.slice(0, LONGEST_REMARK).replace(/https?:\S+/gi, ''));

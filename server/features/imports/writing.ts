@@ -74,7 +74,7 @@ export function importStock(
 ): Promise<ImportCounts> {
   return transaction(ctx, async (tx) => {
     await takeTurn(tx, sellerId);
-    const verdicts = await plan(tx, { lock: true });
+    const verdicts = await plan(tx, { writes: true });
     const toSave = verdicts.filter(({ outcome }) => outcome === 'new' || outcome === 'changed');
     for (let done = 0; done < toSave.length; done += BATCH) {
       report('saving', done, toSave.length);
