@@ -1,5 +1,7 @@
 import { fileForm } from '@/dev/apiClient';
 
+export const RUBIES = { defaults: { species: 'ruby', currency: 'USD' } };
+
 export const stockForm = (file, { defaults = {}, choices = undefined } = {}) =>
   fileForm(
     { defaults: JSON.stringify(defaults), ...(choices && { choices: JSON.stringify(choices) }) },
