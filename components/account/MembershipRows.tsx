@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { StatusBadge } from '@/components/joining/StatusBadge';
-import { RowCard, Section } from '@/components/ui';
+import { StatusRow } from '@/components/joining/StatusRow';
+import { IconCircle, RowCard, Section } from '@/components/ui';
 import type { Profile, Subscription } from '@/domain/member';
 import { formatPhone } from '@/domain/phone';
 import { useFormat } from '@/hooks/useFormat';
 import { useVocabulary } from '@/hooks/useVocabulary';
+
+const openSeller = () => router.navigate('/seller');
 
 export function BusinessRows({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
@@ -54,19 +56,22 @@ export function MembershipRows({
     });
   return (
     <Section title={t('account.sections.membership')}>
-      <RowCard
-        icon="shield-checkmark-outline"
-        tone="green"
+      <StatusRow
+        leading={<IconCircle name="shield-checkmark-outline" tone="green" />}
         title={t('joining.verification.title')}
-        trailing={<StatusBadge status={verificationStatus} />}
+        status={verificationStatus}
         onPress={() => router.push('/verification')}
       />
-      <RowCard
-        icon="storefront-outline"
-        title={t(sellerStatus === 'none' ? 'joining.seller.title' : 'account.sellerProfile')}
-        trailing={sellerStatus !== 'none' && <StatusBadge status={sellerStatus} />}
-        onPress={() => router.navigate('/seller')}
-      />
+      {sellerStatus === 'none' ? (
+        <RowCard icon="storefront-outline" title={t('joining.seller.title')} onPress={openSeller} />
+      ) : (
+        <StatusRow
+          leading={<IconCircle name="storefront-outline" />}
+          title={t('account.sellerProfile')}
+          status={sellerStatus}
+          onPress={openSeller}
+        />
+      )}
       <RowCard
         icon="card-outline"
         tone="orange"

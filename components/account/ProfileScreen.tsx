@@ -25,8 +25,8 @@ export function ProfileScreen() {
           </Card>
           <RowCard
             icon="mail-outline"
-            title={email}
-            detail={t(emailConfirmed ? 'account.profile.email' : 'joining.email.title')}
+            title={t(emailConfirmed ? 'auth.email' : 'joining.email.title')}
+            detail={email}
             onPress={emailConfirmed ? undefined : () => router.push('/verification')}
           />
         </>

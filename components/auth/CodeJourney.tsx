@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, HeroScreen, Row, Text, type IconName } from '@/components/ui';
 import { CODE, codeRequestSchema, type CodeChannel, type CodeRequest } from '@/domain/credentials';
@@ -47,9 +48,9 @@ export function CodeJourney({
 
   if (sent) {
     return (
-      <HeroScreen {...hero} subtitle={describeSent(sent)} back="/welcome">
+      <HeroScreen compact {...hero} subtitle={describeSent(sent)} back="/welcome">
         {children(sent.email)}
-        <Row spread wrap>
+        <Row wrap style={styles.links}>
           <Button
             compact
             variant="plain"
@@ -81,3 +82,5 @@ export function CodeJourney({
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({ links: { justifyContent: 'space-around' } });

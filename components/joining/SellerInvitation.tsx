@@ -83,9 +83,11 @@ export function SellerInvitation() {
             {t('joining.seller.pitch')}
           </Text>
         </LinearGradient>
-        <Column style={styles.benefits}>
-          <Points points={BENEFITS.map((benefit) => t(`joining.seller.benefits.${benefit}`))} />
-        </Column>
+        {sellerStatus === 'none' && (
+          <Column style={styles.benefits}>
+            <Points points={BENEFITS.map((benefit) => t(`joining.seller.benefits.${benefit}`))} />
+          </Column>
+        )}
       </Card>
       <LatestSubmission kind="seller">
         {(latest) => (

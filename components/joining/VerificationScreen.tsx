@@ -1,7 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, Button, HeroScreen, RowCard } from '@/components/ui';
+import { Avatar, Banner, Button, HeroScreen } from '@/components/ui';
 import type { Submission } from '@/domain/verification';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccount, useProfile } from '@/hooks/useMe';
@@ -13,7 +13,7 @@ import { EmailStep } from './EmailStep';
 import { JoiningProgress } from './JoiningProgress';
 import { LatestSubmission } from './LatestSubmission';
 import { ReviewStep } from './ReviewStep';
-import { StatusBadge } from './StatusBadge';
+import { StatusRow } from './StatusRow';
 import { Step } from './Step';
 import { WayOut } from './WayOut';
 
@@ -56,7 +56,8 @@ export function VerificationScreen() {
   const { t } = useTranslation();
   const { term, country } = useVocabulary();
   const navigation = useNavigation();
-  const isPaid = !!useAccount().subscription?.active;
+  const { subscription } = useAccount();
+  const isPaid = !!subscription?.active;
   const profile = useProfile();
   const { verificationStatus: status, companyName } = profile;
 
@@ -67,13 +68,13 @@ export function VerificationScreen() {
       title={t('joining.verification.title')}
       subtitle={t(`joining.verification.subtitle.${status}`)}
       back={isPaid || navigation.canGoBack() ? '/account' : undefined}
-      heroContent={!isPaid && <JoiningProgress step="verification" />}
+      heroContent={!subscription && <JoiningProgress step="verification" />}
     >
-      <RowCard
+      <StatusRow
         leading={<Avatar name={companyName} />}
         title={companyName}
         detail={`${term('companyType', profile.companyType)} · ${country(profile.country)}`}
-        trailing={<StatusBadge status={status} />}
+        status={status}
         onPress={() => router.push('/account/company')}
       />
       {status === 'rejected' && (
