@@ -5,6 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { Image } from 'react-native';
 
 import { IMAGE_SIZES } from '@/domain/upload';
 
@@ -25,6 +26,14 @@ export async function takePhoto(): Promise<PickedPhoto[] | 'denied'> {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) return 'denied';
   return (await launchCameraAsync({ mediaTypes: 'images' })).assets ?? [];
+}
+
+/** For a file that did not come through the picker. One that is no image gets no width. */
+export function measurePhoto({ uri }: { uri: string }): Promise<PickedPhoto> {
+  return new Promise((resolve) => {
+    const measured = (width: number, height: number) => resolve({ uri, width, height });
+    Image.getSize(uri, measured, () => measured(0, 0));
+  });
 }
 
 /** The address of a JPEG no larger than the server keeps, or null if the file is no image. */

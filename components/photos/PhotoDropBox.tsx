@@ -6,6 +6,7 @@ import { SPACE } from '@/constants/theme';
 import type { PickedPhoto } from '@/utils/photos';
 
 import { DropBox, type DropBoxProps } from './DropBox';
+import { useFileDrop } from './useFileDrop';
 import { usePhotoSources } from './usePhotoSources';
 
 interface SourceProps {
@@ -39,8 +40,9 @@ export function PhotoSourceButtons({ limit, onPicked, onCamera }: SourceProps) {
 }
 
 export function PhotoDropBox({ limit, onPicked, onCamera, ...box }: DropBoxProps & SourceProps) {
+  const { target, isOver } = useFileDrop(usePhotoSources(limit, onPicked).fromFiles);
   return (
-    <DropBox {...box}>
+    <DropBox ref={target} active={isOver} {...box}>
       <PhotoSourceButtons {...{ limit, onPicked, onCamera }} />
     </DropBox>
   );

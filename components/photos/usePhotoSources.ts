@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { pickPhotos, takePhoto, type PickedPhoto } from '@/utils/photos';
+import { measurePhoto, pickPhotos, takePhoto, type PickedPhoto } from '@/utils/photos';
 import { toast } from '@/utils/toast';
 
-/** The camera and the gallery. `onPicked` gets from one to `limit` photos, and the rest is said. */
+/** Where photos come from. `onPicked` gets at most `limit`, and a toast tells of any more. */
 export function usePhotoSources(limit: number, onPicked: (photos: PickedPhoto[]) => void) {
   const { t } = useTranslation();
 
@@ -24,6 +24,7 @@ export function usePhotoSources(limit: number, onPicked: (photos: PickedPhoto[])
 
   return {
     fromCamera: () => void receive(takeOrPick()),
+    fromFiles: (files: { uri: string }[]) => void receive(Promise.all(files.map(measurePhoto))),
     fromGallery: () => void receive(pickPhotos(limit)),
   };
 }

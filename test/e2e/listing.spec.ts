@@ -67,7 +67,7 @@ test('a seller signs in, uploads a photo file and publishes, and a buyer filters
   const firstPhoto = new URL(await preview.locator('img').evaluate(({ src }) => src)).pathname;
   await chooseFiles(page, 'Photos', PHOTO_PATH.replace('top', 'angle'));
   await press(page, 'Move Photo 2 earlier');
-  await chooseFiles(page, 'Add the certificate', PHOTO_PATH);
+  await page.getByRole('group', { name: 'Add the certificate' }).drop({ files: PHOTO_PATH });
   await field(page, 'Price per carat').fill('6,000');
   await expect(field(page, 'Total price')).toHaveValue('18240');
   await expect(preview).toContainText(/3\.04 ct Spinel.*\$18,240\$6,000\/ct/);
