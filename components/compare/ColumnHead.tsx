@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useStone } from '@/components/detail/useStone';
 import { RemoveButton } from '@/components/photos/RemoveButton';
@@ -11,16 +11,21 @@ import { useStoneText } from '@/hooks/useStoneText';
 import { useAppDispatch } from '@/hooks/useStore';
 import { removedFromCompare, type ComparedStone } from '@/store/compare';
 
+// The heads are pinned, so a large picture would leave a low window no room for the rows.
+const SHARE_OF_HEIGHT = 0.24;
+const LEAST_WIDTH = 110;
+
 /** The picture and name over a column. It is also what fetches that column's stone. */
-export function ColumnHead({ compared, width }: { compared: ComparedStone; width: number }) {
+export function ColumnHead({ compared }: { compared: ComparedStone }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const text = useStoneText();
   const { currentData: stone, isGone, isFetching, refetch } = useStone(compared.id);
+  const maxWidth = Math.max(LEAST_WIDTH, useWindowDimensions().height * SHARE_OF_HEIGHT);
   const name = text.title(stone ?? compared);
   const unanswered = !stone && !isGone;
   return (
-    <View role="columnheader" style={[styles.head, { width }]}>
+    <View style={[styles.head, { maxWidth }]}>
       <Touchable role="link" onPress={() => router.push(`/stone/${compared.id}`)}>
         <StonePhoto
           fileUrl={stone?.photos[0] ?? compared.cover}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { Button, EmptyState, Screen, SwitchRow } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { LIMITS } from '@/domain/limits';
+import { useBackToDiscover } from '@/hooks/useBackToDiscover';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { themedStyles } from '@/hooks/useTheme';
 import { compareCleared } from '@/store/compare';
@@ -16,6 +16,7 @@ import { useComparison } from './useComparison';
 export function CompareScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const browse = useBackToDiscover();
   const dispatch = useAppDispatch();
   const compared = useAppSelector(({ compare }) => compare.stones);
   const rows = useComparison(compared);
@@ -64,7 +65,7 @@ export function CompareScreen() {
           icon="git-compare-outline"
           title={t('stone.compare.emptyTitle')}
           help={t('stone.compare.emptyHelp', { max: LIMITS.comparedStones })}
-          action={{ label: t('stone.detail.browse'), onPress: () => router.dismissTo('/discover') }}
+          action={{ label: t('stone.detail.browse'), onPress: browse }}
         />
       )}
     </Screen>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -7,6 +6,7 @@ import { AttributeValue } from '@/components/detail/AttributeTable';
 import { Badge, centred, IconCircle, Text, Touchable } from '@/components/ui';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { LIMITS } from '@/domain/limits';
+import { useBackToDiscover } from '@/hooks/useBackToDiscover';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import type { ComparedStone } from '@/store/compare';
 
@@ -14,7 +14,7 @@ import { ColumnHead } from './ColumnHead';
 import type { ComparisonRow } from './useComparison';
 
 const LABEL_WIDTH = { narrow: 110, wide: 180 };
-const COLUMN_WIDTH = { min: 124, max: 230 };
+const LEAST_COLUMN_WIDTH = 124;
 
 interface CompareTableProps {
   compared: ComparedStone[];
@@ -29,7 +29,7 @@ export function CompareTable({ compared, rows }: CompareTableProps) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const labelWidth = LABEL_WIDTH[isWide ? 'wide' : 'narrow'] * fontScale;
   const share = (Math.min(windowWidth, CONTENT_WIDTH.wide) - labelWidth) / compared.length;
-  const width = Math.max(COLUMN_WIDTH.min * fontScale, Math.min(share, COLUMN_WIDTH.max));
+  const width = Math.max(LEAST_COLUMN_WIDTH * fontScale, share);
   const [translateX] = useState(() => new Animated.Value(0));
 
   const pinned = (content: ReactNode, differs = false) => (
@@ -61,7 +61,9 @@ export function CompareTable({ compared, rows }: CompareTableProps) {
         <View role="row" style={styles.row}>
           {pinned(<Vacancies filled={compared.length} />)}
           {compared.map((stone) => (
-            <ColumnHead key={stone.id} compared={stone} width={width} />
+            <View key={stone.id} role="columnheader" style={{ width }}>
+              <ColumnHead compared={stone} />
+            </View>
           ))}
         </View>
         <ScrollView role="rowgroup" tabIndex={0} showsVerticalScrollIndicator={false}>
@@ -113,10 +115,11 @@ export function CompareTable({ compared, rows }: CompareTableProps) {
 function Vacancies({ filled }: { filled: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const browse = useBackToDiscover();
   return (
     <>
       {filled < LIMITS.comparedStones && (
-        <Touchable onPress={() => router.dismissTo('/discover')} style={styles.add}>
+        <Touchable onPress={browse} style={styles.add}>
           <IconCircle name="add" size={44} />
           <Text variant="caption" weight="semibold" colour="brand">
             {t('stone.compare.addMore')}

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,6 +27,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import type { SellerCompany } from '@/domain/listing';
 import type { Filters } from '@/domain/search/filters';
 import type { Species } from '@/domain/vocabulary';
+import { useBackToDiscover } from '@/hooks/useBackToDiscover';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/hooks/useStoneText';
 import { useVocabulary } from '@/hooks/useVocabulary';
@@ -101,6 +102,7 @@ function CompanyStones({ company }: { company: SellerCompany }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { term } = useVocabulary();
+  const browse = useBackToDiscover();
   const { currentData: counts } = useSearchCountsQuery({ sellerId: company.id });
   const { natural = 0, labGrown = 0 } = counts ?? {};
   const [chosen, choose] = useState<Shelf>();
@@ -142,7 +144,7 @@ function CompanyStones({ company }: { company: SellerCompany }) {
           icon="diamond-outline"
           title={t('stone.company.emptyTitle')}
           help={t('stone.company.emptyHelp')}
-          action={{ label: t('stone.detail.browse'), onPress: () => router.dismissTo('/discover') }}
+          action={{ label: t('stone.detail.browse'), onPress: browse }}
         />
       }
     />
@@ -152,7 +154,7 @@ function CompanyStones({ company }: { company: SellerCompany }) {
 const styles = StyleSheet.create({
   page: { flex: 1, ...centred('wide') },
   skeleton: { padding: SPACE.gutter },
-  header: { paddingHorizontal: SPACE.between / 2, paddingTop: SPACE.between },
+  header: { paddingTop: SPACE.between },
   card: { borderRadius: RADIUS.feature },
   fill: { flex: 1 },
 });

@@ -48,10 +48,8 @@ export function Gallery({ stone, width, height, inset, onZoom }: GalleryProps) {
     .runOnJS(true)
     .onStart(() => onZoom(shown));
 
-  function show(index: number) {
-    setShown(index);
-    carousel.current?.scrollTo({ index });
-  }
+  // In a browser, Carousel 5.2 does not leave its first slide when the move is animated.
+  const show = (index: number) => carousel.current?.scrollTo({ index, animated: false });
 
   if (pictures.length === 0) return <StonePhoto fileUrl={null} style={frame} />;
   return (
@@ -64,7 +62,7 @@ export function Gallery({ stone, width, height, inset, onZoom }: GalleryProps) {
               data={pictures}
               loop={false}
               snapMode="nearest"
-              renderWindowSize={3}
+              renderWindowSize={2}
               scrollEnabled={pictures.length > 1}
               onConfigurePanGesture={onlySideways}
               onSnapToItem={setShown}

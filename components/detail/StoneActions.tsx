@@ -1,24 +1,28 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MessageSellerButton } from '@/components/chat/MessageSellerButton';
 import { useCompareToggle } from '@/components/compare/useCompareToggle';
-import { Button, Row } from '@/components/ui';
+import { Button, Row, type IconName } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
 import { useIsWide } from '@/hooks/useTheme';
+
+const ROOM_FOR_ICONS = 370;
 
 /** The two buttons pinned under a stone. */
 export function StoneActions({ stone, isOwn }: { stone: Listing; isOwn: boolean }) {
   const { t } = useTranslation();
   const { compared, toggle } = useCompareToggle(stone);
+  const { width, fontScale } = useWindowDimensions();
+  const icon = (name: IconName) => (width / fontScale >= ROOM_FOR_ICONS ? name : undefined);
   return (
     <Row gap={SPACE.between} align="flex-start" style={useIsWide() && styles.underFacts}>
       {!isOwn && (
         <Button
           variant={compared ? 'tinted' : 'outlined'}
-          icon={compared ? 'checkmark-circle' : 'git-compare-outline'}
+          icon={icon(compared ? 'checkmark-circle' : 'git-compare-outline')}
           label={t(compared ? 'stone.compare.comparing' : 'stone.compare.title')}
           onPress={toggle}
           style={styles.second}
@@ -27,7 +31,7 @@ export function StoneActions({ stone, isOwn }: { stone: Listing; isOwn: boolean 
       {isOwn && stone.status !== 'draft' && (
         <Button
           variant="outlined"
-          icon="stats-chart-outline"
+          icon={icon('stats-chart-outline')}
           label={t('stock.analytics')}
           onPress={() => router.push(`/seller/analytics/${stone.id}`)}
           style={styles.second}
@@ -36,12 +40,12 @@ export function StoneActions({ stone, isOwn }: { stone: Listing; isOwn: boolean 
       <View style={styles.main}>
         {isOwn ? (
           <Button
-            icon="create-outline"
+            icon={icon('create-outline')}
             label={t('stock.edit')}
             onPress={() => router.push(`/seller/edit/${stone.id}`)}
           />
         ) : (
-          <MessageSellerButton listingId={stone.id} />
+          <MessageSellerButton listingId={stone.id} icon={icon('chatbubble')} />
         )}
       </View>
     </Row>

@@ -1,8 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Column, EmptyState, QueryView, Screen, showableData, Skeleton } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
+import { useBackToDiscover } from '@/hooks/useBackToDiscover';
 
 import { SimilarStones } from './RelatedStones';
 import { StoneDetail } from './StoneDetail';
@@ -11,6 +12,7 @@ import { useStone } from './useStone';
 export function StoneScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const browse = useBackToDiscover();
   const query = useStone(id);
   const stone = showableData(query);
   if (stone) return <StoneDetail key={id} stone={stone} />;
@@ -25,7 +27,7 @@ export function StoneScreen() {
             help={t('stone.detail.goneHelp')}
             action={{
               label: t('stone.detail.browse'),
-              onPress: () => router.dismissTo('/discover'),
+              onPress: browse,
             }}
           />
           <SimilarStones id={id} />
