@@ -380,6 +380,7 @@ CREATE UNIQUE INDEX "listings_stock_number" ON "listings" USING btree ("seller_i
 CREATE INDEX "listings_seller" ON "listings" USING btree ("seller_id","status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "listings_seller_species" ON "listings" USING btree ("seller_id","species","carat") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_keywords" ON "listings" USING gin ("keywords") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_species" ON "listings" USING btree ("lab_grown","species") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_traits_24cd67ea" ON "listings" USING btree ("lab_grown","species","carat","traits","currency","asking_price","asking_per_carat","long_side_mm","short_side_mm") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_by_species_size" ON "listings" USING btree ("lab_grown","species","long_side_mm","short_side_mm","pieces","seller_id","published_at","market","colour","shape","clarity","treatment","currency","variety","origin","cert_lab","named_locality","carat","asking_price","asking_per_carat","depth_mm","id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_by_date" ON "listings" USING btree ("lab_grown","published_at","id","pieces","seller_id","species","market","colour","shape","clarity","treatment","currency","variety","origin","cert_lab","named_locality","carat","asking_price","asking_per_carat","long_side_mm","short_side_mm","depth_mm") WHERE status = 'active';--> statement-breakpoint

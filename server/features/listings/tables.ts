@@ -38,6 +38,8 @@ const millimetres = () => numeric({ precision: 5, scale: 2, mode: 'number' });
 
 const currencyDecimals = sql`case when ${among(sql`currency`, WHOLE_UNIT_CURRENCIES)} then 0 when ${among(sql`currency`, THREE_DECIMAL_CURRENCIES)} then 3 else 2 end`;
 
+const ACTIVE = sql`status = 'active'`;
+
 // An index tests its columns in order, so the cheap and telling ones come first.
 // prettier-ignore
 const SEARCHED = [
@@ -60,7 +62,7 @@ const COUNTED = [
   'shortSideMm',
 ] as const;
 
-/** Active listings in one order, with all that a search asks of them, so it never reads the table. */
+/** Active listings in one order, with all that a search asks, so that it need not read the table. */
 function coveringIndex(
   name: string,
   table: Record<Searched | 'labGrown', ExtraConfigColumn>,
@@ -69,7 +71,7 @@ function coveringIndex(
   const columns = [...new Set([...order, ...SEARCHED])].map((column) => table[column]);
   return index(name)
     .on(table.labGrown, ...columns)
-    .where(sql`status = 'active'`);
+    .where(ACTIVE);
 }
 
 export const listings = pgTable(
@@ -136,15 +138,13 @@ export const listings = pgTable(
     ),
     uniqueIndex('listings_stock_number').on(table.sellerId, sql`lower(${table.stockNumber})`),
     index('listings_seller').on(table.sellerId, table.status, table.updatedAt, table.id),
-    index('listings_seller_species')
-      .on(table.sellerId, table.species, table.carat)
-      .where(sql`status = 'active'`),
-    index('listings_keywords')
-      .using('gin', table.keywords)
-      .where(sql`status = 'active'`),
+    index('listings_seller_species').on(table.sellerId, table.species, table.carat).where(ACTIVE),
+    index('listings_keywords').using('gin', table.keywords).where(ACTIVE),
+    // Tiny, since equal entries are stored once. It counts the species when only one is chosen.
+    index('listings_species').on(table.labGrown, table.species).where(ACTIVE),
     index(`listings_traits_${TRAITS_VERSION}`)
       .on(table.labGrown, ...COUNTED.map((column) => table[column]))
-      .where(sql`status = 'active'`),
+      .where(ACTIVE),
     coveringIndex('listings_by_species_size', table, ['species', 'longSideMm', 'shortSideMm']),
     // Most searches name one species, and would otherwise wade through all the others.
     ...Object.entries(SORT_ORDERS).flatMap(([name, order]) => [

@@ -18,11 +18,11 @@ const CACHED_ABOVE = 20_000;
 const broadCounts = new LRUCache<string, SearchCounts>({ max: 500, ttl: 10_000 });
 
 /** Stones that the search finds, or that it would find but for the one filter that is named. */
-type Heap = { name: string; stones: number; traits: Buffer | null };
+type Heap = { name: string; stones: number; traits?: Buffer | null };
 
 const COUNTED_WITHIN_SPECIES = [...FACETS.filter((facet) => facet !== 'species'), 'carat' as const];
 
-/** One pass over the chosen species serves every facet. A stone that fails two filters is in no heap. */
+/** One pass over the chosen species serves every facet. */
 function withinSpecies(scope: Scope, { currency }: Filters): SQL {
   const { conditions } = scope;
   const whyHidden = sql`case when ${listings.askingPrice} is null then 'onRequest'
@@ -40,7 +40,7 @@ function withinSpecies(scope: Scope, { currency }: Filters): SQL {
 function otherSpecies(scope: Scope, { species = SPECIES, speciesNot = [] }: Filters): SQL {
   // Naming each of them lets the index skip to the carat range within it.
   const others = SPECIES.filter((one) => !species.includes(one) || speciesNot.includes(one));
-  return sql`select ${listings.species}, count(*)::int, null from ${listings}
+  return sql`select ${listings.species} as name, count(*)::int as stones from ${listings}
     where ${scope.where({ without: ['species'] })} and ${inArray(listings.species, others)} group by 1`;
 }
 
@@ -62,11 +62,12 @@ function countCodes(heaps: Heap[], trait: Trait): number[] {
 
 async function countAfresh(ctx: Context, filters: Filters): Promise<SearchCounts> {
   const scope = await scopeOf(ctx, filters, byTraits);
-  const heaps = await tally<Heap>(ctx, [
-    withinSpecies(scope, filters),
-    otherSpecies(scope, filters),
-    grownOtherwise(scope),
+  // Sent apart, so that PostgreSQL can spread the wide scan of other species over its workers.
+  const [own, others] = await Promise.all([
+    tally<Heap>(ctx, [withinSpecies(scope, filters), grownOtherwise(scope)]),
+    scope.conditions.species ? tally<Heap>(ctx, [otherSpecies(scope, filters)]) : [],
   ]);
+  const heaps = [...own, ...others];
   const stonesIn = (name: string) => heaps.find((heap) => heap.name === name)?.stones ?? 0;
 
   function countsOf(facet: Facet): Record<string, number> {

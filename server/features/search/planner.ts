@@ -14,7 +14,7 @@ export function favouringIndexes<Result>(ctx: Context, work: (tx: Context) => Pr
   });
 }
 
-/** Runs counting queries that have the same columns as one, so that they see the same stock. */
+/** Runs counting queries that have the same columns as one statement. */
 export function tally<Row extends Record<string, unknown>>(ctx: Context, queries: SQL[]) {
   const all = sql.join(queries, sql` union all `);
   return favouringIndexes(ctx, async ({ db }) => (await db.execute<Row>(all)).rows);
