@@ -4,6 +4,7 @@ import { addDays } from 'date-fns';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 
 import type { Context } from '@/server/platform/context';
+import { prepared } from '@/server/platform/prepared';
 import { Refusal } from '@/server/platform/refusal';
 import type { Caller } from '@/server/platform/route';
 import { defineSignal } from '@/server/platform/signals';
@@ -57,8 +58,8 @@ export async function forgetExpiredSessions(ctx: Context): Promise<void> {
   for (const member of expired) await accessChanged.send(ctx, member);
 }
 
-export async function authenticate(ctx: Context, token: string): Promise<Caller | null> {
-  const [row] = await ctx.db
+const callerByToken = prepared((db) =>
+  db
     .select({
       sessionId: sessions.id,
       id: users.id,
@@ -72,7 +73,17 @@ export async function authenticate(ctx: Context, token: string): Promise<Caller 
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(profiles, eq(profiles.id, users.id))
     .leftJoin(subscriptions, eq(subscriptions.profileId, users.id))
-    .where(and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, ctx.now())));
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('caller_by_token'),
+);
+
+export async function authenticate(ctx: Context, token: string): Promise<Caller | null> {
+  const [row] = await callerByToken(ctx).execute({ tokenHash: hashToken(token), now: ctx.now() });
   if (!row) return null;
   return {
     sessionId: row.sessionId,
