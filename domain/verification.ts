@@ -3,7 +3,7 @@ import { tradeSchema, type Identity } from './profile';
 import { keyOf, object, optionalText, problem, text, type InferType } from './validation';
 import type { Instant } from './wire';
 
-export const APPLICATION_KINDS = ['business', 'seller'] as const;
+const APPLICATION_KINDS = ['business', 'seller'] as const;
 /** A `change` is a verified member's new company name or country. */
 export const SUBMISSION_KINDS = [...APPLICATION_KINDS, 'change'] as const;
 export const REVIEW_LISTS = [...APPLICATION_KINDS, 'decided'] as const;

@@ -9,7 +9,7 @@ export const revokeToken = () => callServer({ method: 'POST', path: '/auth/logou
 export const deleteAccount = () =>
   callServer({ method: 'DELETE', path: '/account', timeoutMs: 120_000 });
 
-export const accountApi = api.injectEndpoints({
+const accountApi = api.injectEndpoints({
   endpoints(build) {
     const profileWrite = <Body extends object>(method: 'PUT' | 'PATCH', path: string) =>
       build.mutation<Profile, Body>({

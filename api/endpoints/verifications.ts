@@ -10,7 +10,7 @@ import type { Page } from '@/domain/wire';
 
 import { api, BY_CURSOR, type Cursor } from '../client';
 
-export const verificationsApi = api.injectEndpoints({
+const verificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     submissions: build.query<Page<Submission>, void>({
       query: () => ({ path: '/verifications' }),

@@ -13,7 +13,7 @@ const LOOKS = {
   done: { tone: 'green', name: 'checkmark' },
 } satisfies Record<string, { tone: Tone; name?: IconName }>;
 
-export type StepState = keyof typeof LOOKS;
+type StepState = keyof typeof LOOKS;
 
 interface StepProps {
   state: StepState;
