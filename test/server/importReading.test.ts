@@ -172,6 +172,7 @@ test('a file that cannot be read, or is past a limit, is refused with the cause'
     ['too_many_rows', `SKU,Weight\n${'A,1\n'.repeat(20_001)}`],
     ['too_many_columns', `SKU,Weight${',x'.repeat(300)}\nA,1`],
     ['too_many_columns', workbookOf({ Stock: [...TABLE, Object.assign([], { 16_000: 'stray' })] })],
+    ['line_too_long', `SKU,Weight\nA,${'1.'.repeat(30_000)}`],
     ['file_too_large', Buffer.alloc(21 * 1024 * 1024, 'a')],
   ];
   for (const [code, file] of refused)

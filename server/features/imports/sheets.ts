@@ -15,25 +15,42 @@ const COMPOUND_START = 'd0cf11e0';
 const SEPARATORS = [',', ';', '\t', '|'];
 // Excel saves every row that was ever formatted, up to its last.
 const MAX_LINES = 2 ** 20 + 1;
+const MAX_LINE_LENGTH = 50_000;
 const OPENING_LENGTH = 64 * 1024;
 
 /**
  * The separator under which the trade's headers appear. Papa Parse goes by how even the rows are,
  * which title rows and decimal commas mislead, so it chooses only when no header is known.
  */
-function separatorOf(text: string): string | undefined {
+function separatorOf(text: string): string {
+  const opening = text.trimStart().slice(0, OPENING_LENGTH);
   const scores = SEPARATORS.map((delimiter) => {
-    const opening = text.trimStart().slice(0, OPENING_LENGTH);
     const { data } = Papa.parse<string[]>(opening, { delimiter, preview: HEADER_SEARCH_ROWS });
     return Math.max(0, ...data.map(headerScore));
   });
   const best = Math.max(...scores);
-  return best > 0 ? SEPARATORS[scores.indexOf(best)] : undefined;
+  const known = best > 0 ? SEPARATORS[scores.indexOf(best)] : undefined;
+  return known ?? Papa.parse(opening, { preview: 1, skipEmptyLines: true }).meta.delimiter;
+}
+
+/** Papa Parse takes one kind of line end, and cannot be stopped within a line. */
+function withPlainLines(text: string): string {
+  let [line, start] = [0, 0];
+  return text.replace(/\r\r?\n|[\r\n]|$/g, (_, end: number) => {
+    line += 1;
+    if (line > MAX_LINES) throw tooManyRows();
+    if (end - start > MAX_LINE_LENGTH)
+      throw new Refusal(413, 'imports.refusals.line_too_long', {
+        params: { line, max: MAX_LINE_LENGTH },
+      });
+    start = end;
+    return '\n';
+  });
 }
 
 function readCsv(bytes: Buffer): Sheet {
   if (!isUtf8(bytes)) throw new Refusal(400, 'imports.refusals.not_utf8');
-  const text = new TextDecoder().decode(bytes).replace(/\r\r?\n|\r/g, '\n');
+  const text = withPlainLines(new TextDecoder().decode(bytes));
   const separator = separatorOf(text);
   const rows: SheetRow[] = [];
   let line = 0;
@@ -48,7 +65,7 @@ function readCsv(bytes: Buffer): Sheet {
       if (swallowsLines || errors.some(({ code }) => code === 'MissingQuotes'))
         throw new Refusal(400, 'imports.refusals.unclosed_quote', { params: { line } });
       if (cells.some((cell) => cell.trim())) rows.push({ line, cells });
-      if (rows.length > MAX_FILLED_ROWS || line > MAX_LINES) throw tooManyRows();
+      if (rows.length > MAX_FILLED_ROWS) throw tooManyRows();
     },
   });
   return { name: '', rows, paddedDigits: 0, separator };
