@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
 
 import { matchPhotos, setPhotos, stockChanged } from '@/api/endpoints/imports';
 import { uploadPhoto } from '@/api/endpoints/uploads';
@@ -11,7 +10,7 @@ import { IMPORT_LIMITS } from '@/domain/imports';
 import { LIMITS } from '@/domain/limits';
 import type { Listing } from '@/domain/listing';
 import { useAppDispatch } from '@/hooks/useStore';
-import { shrinkPhoto, type PickedPhoto } from '@/utils/photos';
+import { measurePhoto, shrinkPhoto } from '@/utils/photos';
 
 /** What to do with a stone that has photos. Skipping lets a broken-off batch be chosen again. */
 export const EXISTING_MODES = ['skip', 'add', 'replace'] as const;
@@ -36,12 +35,6 @@ export function filesToSend(group: PhotoGroup, mode: ExistingMode): PickedFile[]
   const { length } = keptPhotos(group, mode);
   return mode === 'skip' && length > 0 ? [] : group.files.slice(0, LIMITS.listingPhotos - length);
 }
-
-// react-native-web has only the form with callbacks.
-const measured = ({ uri }: PickedFile) =>
-  new Promise<PickedPhoto>((resolve, reject) => {
-    Image.getSize(uri, (width, height) => resolve({ uri, width, height }), reject);
-  });
 
 /** Many photos, from being chosen to being on their stones. */
 export function usePhotoBatch() {
@@ -90,7 +83,7 @@ export function usePhotoBatch() {
 
   /** Null for a file that is no image after all. */
   async function upload(file: PickedFile): Promise<string | null> {
-    const uri = await measured(file)
+    const uri = await measurePhoto(file)
       .then(shrinkPhoto)
       .catch(() => null);
     if (!uri) return null;
