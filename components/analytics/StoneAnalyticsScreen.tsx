@@ -8,6 +8,7 @@ import { StoneRow } from '@/components/stone/StoneRow';
 import { Card, Divider, Icon, IconButton, QueryView, Row, Screen, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { StoneReport } from '@/domain/analytics';
+import { useFormat } from '@/hooks/useFormat';
 
 import { ExportButton } from './ExportButton';
 import { MatchingRequirements } from './MatchingRequirements';
@@ -71,6 +72,14 @@ export function StoneAnalyticsScreen() {
 
 function StoneSummary({ listing, daysListed }: StoneReport) {
   const { t } = useTranslation();
+  const format = useFormat();
+
+  function age(): string {
+    if (daysListed !== null) return t('analytics.stone.listed', { count: daysListed });
+    if (!listing.publishedAt) return t('analytics.stone.unpublished');
+    return t('analytics.stone.firstPublished', { date: format.date(listing.publishedAt) });
+  }
+
   return (
     <Card onPress={() => router.push(`/stone/${listing.id}`)} style={styles.summary}>
       <StoneRow
@@ -81,9 +90,7 @@ function StoneSummary({ listing, daysListed }: StoneReport) {
       <Row>
         <StatusBadge status={listing.status} />
         <Text variant="caption" colour="secondary" style={styles.age}>
-          {daysListed === null
-            ? t('analytics.stone.unpublished')
-            : t('analytics.stone.listed', { count: daysListed })}
+          {age()}
         </Text>
         <Text variant="caption" colour="secondary" numberOfLines={1} style={styles.stockNumber}>
           {listing.stockNumber}

@@ -85,7 +85,7 @@ const useStyles = themedStyles((colours) => ({
   // Sized by its label, so that a long word moves the tile to the next line instead of breaking.
   tile: {
     flexGrow: 1,
-    minWidth: '27%',
+    minWidth: '30%',
     maxWidth: '100%',
     minHeight: 90,
     justifyContent: 'space-between',

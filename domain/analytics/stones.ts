@@ -50,7 +50,7 @@ export interface PriceStanding {
 
 export interface StoneReport {
   listing: Listing;
-  /** UTC days since it was first published, counting that day. Null for a draft. */
+  /** UTC days since it was first published, counting that day. Null unless it is on sale. */
   daysListed: number | null;
   /** Null for a pair, a parcel or a draft, which have no like stones. */
   price: PriceStanding | null;

@@ -66,7 +66,7 @@ test('a price is placed only among five or more like stones', async () => {
   expect(await standingOf(await seller.publish({ pieces: 2 }))).toBeNull();
 });
 
-test('days listed are UTC days, counting the first', async () => {
+test('days listed are the UTC days of a stone on sale, counting the first', async () => {
   const seller = await market.seller();
   market.clock.set('2026-05-01T23:50:00Z');
   const [stone, draft] = [await seller.publish(), await seller.publish({ status: 'draft' })];
@@ -74,6 +74,8 @@ test('days listed are UTC days, counting the first', async () => {
   expect([await daysOf(stone), await daysOf(draft)]).toEqual([1, null]);
   market.clock.set('2026-05-03T00:10:00Z');
   expect(await daysOf(stone)).toBe(3);
+  await seller.patch(`/listings/${stone.id}`, { status: 'sold' });
+  expect(await daysOf(stone)).toBeNull();
 });
 
 test('each insight counts, and leads to, the stones that meet its rule', async () => {

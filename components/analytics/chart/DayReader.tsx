@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { RADIUS, SPACE } from '@/constants/theme';
 
 import { pointAt } from './axes';
-import type { Plot } from './TrendLines';
+import type { Plot } from './plot';
 
 const KEY_STEPS: Record<string, number> = {
   ArrowLeft: -1,

@@ -9,7 +9,8 @@ import { themedStyles, useIsWide } from '@/hooks/useTheme';
 
 import { datedPoints, valueAxis } from './axes';
 import { DayReader } from './DayReader';
-import { HEADROOM, TrendLines, type Plot } from './TrendLines';
+import { HEADROOM, type Plot } from './plot';
+import { TrendLines } from './TrendLines';
 
 const DIGIT_WIDTH = 8;
 const DATES_HEIGHT = 26;

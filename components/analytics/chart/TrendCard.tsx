@@ -10,8 +10,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useColours } from '@/hooks/useTheme';
 
 import { LineGraph } from './LineGraph';
+import { EARLIER_DASHES } from './plot';
 import type { Trend } from './trend';
-import { EARLIER_DASHES } from './TrendLines';
 import { TrendTable } from './TrendTable';
 
 interface TrendCardProps<Key extends string> extends Trend<Key> {

@@ -16,12 +16,13 @@ export async function readStoneReport(
 ): Promise<StoneReport> {
   const row = found(await selectListings(ctx).where(ownListing(sellerId, listingId)));
   const listing = presentListing(row, sellerId);
-  const { publishedAt } = listing;
+  const { status, publishedAt } = listing;
   return {
     listing,
-    daysListed: publishedAt
-      ? differenceInCalendarDays(ctx.now(), publishedAt, { in: tz('UTC') }) + 1
-      : null,
+    daysListed:
+      status === 'active' && publishedAt
+        ? differenceInCalendarDays(ctx.now(), publishedAt, { in: tz('UTC') }) + 1
+        : null,
     price: await readPriceStanding(ctx, listing),
   };
 }
