@@ -53,10 +53,12 @@ test('the graph reads any day at 320 wide, in any time zone', async ({ market, o
   await expectAccessible(page);
 
   const box = await graph.boundingBox();
-  const line = await page.locator('path[stroke="#6A0DAD" i]').evaluate((path) => {
-    const { left, right, top } = path.getBoundingClientRect();
-    return { left, right, top, points: path.getAttribute('d').match(/[ML]/g).length };
-  });
+  const measureLine = () =>
+    page.locator('path[stroke="#6A0DAD" i]').evaluate((path) => {
+      const { left, right, top } = path.getBoundingClientRect();
+      return { left, right, top, points: path.getAttribute('d').match(/[ML]/g).length };
+    });
+  const line = await measureLine();
   expect(line.points).toBe(90);
   expect([line.left > box.x, line.right < box.x + box.width]).toEqual([true, true]);
 
@@ -80,6 +82,7 @@ test('the graph reads any day at 320 wide, in any time zone', async ({ market, o
   await page.mouse.move(line.left + 2, y);
   await expectReading(/^0 views on Tue, Jun 9/);
   await page.mouse.up();
+  expect(await measureLine()).toMatchObject({ points: 7, right: expect.closeTo(line.right, -1) });
 
   await figure(page, 'Saves').click();
   await expectReading(/^0 saves on Tue, Jun 9/);

@@ -57,13 +57,7 @@ export function LineGraph({ dates, values, earlier, ...reader }: LineGraphProps)
         <>
           <View aria-hidden style={styles.drawing}>
             <View style={styles.lines}>
-              {/* It keeps the spacing of its first data, so each period gets a new one. */}
-              <TrendLines
-                key={`${dates.length} ${plot.width}`}
-                {...plot}
-                values={values}
-                earlier={earlier}
-              />
+              <TrendLines {...plot} values={values} earlier={earlier} />
             </View>
             <View style={[styles.cursor, { left: xOf(reader.index) - 0.5, height }]} />
             <View
