@@ -3,7 +3,7 @@ import { speciesOf, type Species } from '../vocabulary';
 import type { ListFilter } from './filters';
 import { foldWithPlaces } from './parser/scan';
 import { isEverydayTerm } from './parser/typos';
-import { lexicon, termName, type Term } from '../vocabulary/lexicon';
+import { entriesLike, lexicon, termName, type Term } from '../vocabulary/lexicon';
 import { foldPhrase, lookUp, phraseKey, tokensOf } from '../vocabulary/phrases';
 
 export interface Suggestion {
@@ -52,7 +52,7 @@ function describe(term: Term, key: string, language: Language) {
 function termsStartingWith(prefix: string, { language, species = [] }: SuggestOptions) {
   const fits = ({ variety, colour }: Term) =>
     !variety || colour || !species[0] || speciesOf(variety).some((one) => species.includes(one));
-  return [...lexicon()]
+  return entriesLike(prefix)
     .filter(([key, term]) => key.startsWith(prefix) && fits(term))
     .flatMap(([key, term]) => describe(term, key, language))
     .sort((a, b) => a.rank - b.rank);

@@ -104,3 +104,14 @@ export function lexicon(): ReadonlyMap<string, Term> {
   built ??= buildLexicon();
   return built;
 }
+
+let byInitial: Record<string, [key: string, term: Term][]> | undefined;
+
+/** The entries that start as `word` does, since searching them all at each keystroke is slow. */
+export function entriesLike(word: string): [key: string, term: Term][] {
+  if (!byInitial) {
+    byInitial = {};
+    for (const entry of lexicon()) (byInitial[entry[0].charAt(0)] ??= []).push(entry);
+  }
+  return byInitial[word.charAt(0)] ?? [];
+}

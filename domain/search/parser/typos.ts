@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { lexicon, type Term } from '@/domain/vocabulary/lexicon';
+import { entriesLike, lexicon, type Term } from '@/domain/vocabulary/lexicon';
 import { lookUp, phrasesAt } from '@/domain/vocabulary/phrases';
 import { ORIGIN_WORDS } from '@/domain/vocabulary/places';
 
@@ -20,8 +20,7 @@ function isSwap(word: string, key: string): boolean {
 }
 
 function slipsBetween(word: string, key: string): number {
-  // The first letter is seldom the slip, and keeping it stops "uncoated" from becoming "coated".
-  if (word[0] !== key[0] || key.length < 4) return Infinity;
+  if (key.length < 4) return Infinity;
   if (word.length === key.length && isSwap(word, key)) return 1;
   if (word.length < SHORTEST_CORRECTED) return Infinity;
   const slips = distance(word, key);
@@ -29,10 +28,11 @@ function slipsBetween(word: string, key: string): number {
 }
 
 /** The term with the lowest score, unless another that means something else is as near. */
-function nearest(score: (key: string, term: Term) => number): Term | undefined {
+function nearest(word: string, score: (key: string, term: Term) => number): Term | undefined {
   let best: Term[] = [];
   let lowest = Number.MAX_VALUE;
-  for (const [key, term] of lexicon()) {
+  // The first letter is seldom the slip, and keeping it stops "uncoated" from becoming "coated".
+  for (const [key, term] of entriesLike(word)) {
     const slips = isEverydayTerm(term) ? score(key, term) : Infinity;
     if (slips < lowest) [best, lowest] = [[], slips];
     if (slips === lowest) best.push(term);
@@ -53,8 +53,8 @@ export const readMistypedWord: Reader = (cursor) => {
   const startsWithIt = (key: string, { phrase }: Term) =>
     word.key.length >= SHORTEST_CORRECTED && key.startsWith(word.key) && !phrase.includes(' ');
   const meaning =
-    nearest((key) => slipsBetween(word.key, key)) ??
-    nearest((key, term) => (startsWithIt(key, term) ? 0 : Infinity));
+    nearest(word.key, (key) => slipsBetween(word.key, key)) ??
+    nearest(word.key, (key, term) => (startsWithIt(key, term) ? 0 : Infinity));
   return corrected(cursor, word.end, meaning);
 };
 
@@ -67,7 +67,7 @@ export const readMistypedPhrase: Reader = (cursor) => {
   const secondLength = both.key.length - first.key.length;
   const [firstEnd, secondEnd] = [knownUpTo(cursor.at), knownUpTo(both.end - secondLength)];
   if (secondLength < 3 || firstEnd > first.end || (firstEnd && secondEnd)) return null;
-  const meaning = nearest((key, { phrase }) =>
+  const meaning = nearest(both.key, (key, { phrase }) =>
     phrase.includes(' ') && slipsBetween(both.key, key) === 1 ? 1 : Infinity,
   );
   return corrected(cursor, both.end, meaning);
