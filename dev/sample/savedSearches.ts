@@ -10,7 +10,7 @@ import type { Timeline } from './timeline';
 const SEARCHES: [SampleLogin, name: string, typed: string, Sort, daysAgo: number][] = [
   ['buyer', 'Tsavorite pairs for earrings', 'pair tsavorite', 'carat_desc', 3],
   ['buyer', 'Bridal centre stones', '1-2ct D-F VS+ GIA diamond', 'price_asc', 60],
-  ['buyer', 'Unheated Ceylon sapphires', 'NH ceylon sapphire 2-5ct under $4k/ct', 'newest', 45],
+  ['buyer', 'Unheated Ceylon sapphires', 'NH ceylon sapphire 1.5ct+', 'newest', 60],
   ['seller', 'Mozambique rubies on the market', 'moz ruby 1ct+', 'price_per_carat_asc', 21],
 ];
 
