@@ -92,7 +92,7 @@ export function DiscoverScreen() {
             {!isWide && <PromptList prompts={prompts} />}
           </View>
         </View>
-        {isWide && <PromptList prompts={prompts} maxWidth={PANEL_WIDTH - SPACE.small} />}
+        {isWide && <PromptList prompts={prompts} maxWidth={PANEL_WIDTH - SPACE.section} />}
       </Row>
       {sheetOpen && (
         <FilterSheet

@@ -85,7 +85,7 @@ export function PromptList({ prompts, maxWidth }: { prompts: Prompts; maxWidth?:
 const useStyles = themedStyles((colours) => ({
   panel: {
     position: 'absolute',
-    top: 0,
+    top: 2,
     left: SPACE.gutter,
     right: SPACE.gutter,
     maxHeight: '90%',

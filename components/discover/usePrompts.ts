@@ -89,7 +89,7 @@ export function usePrompts(search: Search) {
       setArrowed({ text: search.text, index });
       return true;
     },
-    submit: () => (active ? active.choose() : run(search.filters)),
+    submit: async () => (active ? active.choose() : run(await search.finalFilters())),
   };
 }
 

@@ -27,7 +27,7 @@ export function useSearch() {
     [address],
   );
 
-  const { typed, suggestions } = useSearchText(text, address.filters);
+  const { typed, suggestions, readFinally } = useSearchText(text, address.filters);
   const isTyping = text.trim() !== '';
   const filters = useMemo(
     () => (isTyping ? refineSearch(address.filters, typed) : address.filters),
@@ -62,6 +62,9 @@ export function useSearch() {
     suggestions,
     /** What the chips show, at every keystroke. */
     filters,
+    /** The filters once any seller's name in the text has been looked up. */
+    finalFilters: async () =>
+      isTyping ? refineSearch(address.filters, await readFinally()) : filters,
     /** What the server is asked for, once typing pauses. */
     asked: isTyping ? settled : filters,
     sort: address.sort,

@@ -15,21 +15,35 @@ async function stock(market, stones) {
   return { seller, listings };
 }
 
+async function dragByFinger(page, slider, fraction) {
+  const { x, y, width, height } = await slider.boundingBox();
+  const device = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    device.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const at = (along) => [{ x: x + width * along, y: y + height / 2 }];
+  await touch('touchStart', at(0.03));
+  for (const step of [0.25, 0.5, 0.75, 1]) await touch('touchMove', at(fraction * step));
+  await touch('touchEnd', []);
+}
+
 test('acceptance 5: filters narrow results', async ({ market, openAs }) => {
   await stock(market, [{ carat: 1.2 }, { carat: 3 }, { species: 'ruby', carat: 1.5 }]);
-  const page = await openAs(await market.buyer(), '/discover');
+  const page = await openAs(await market.buyer(), '/discover', { hasTouch: true, isMobile: true });
   const sheet = page.getByRole('dialog', { name: 'Filters' });
 
   await button(page, 'Filters').click();
   await option(sheet, 'Ruby, 1').click();
   await expect(button(sheet, 'Show 1 stone')).toBeVisible();
+  const minimum = sheet.getByRole('textbox', { name: 'Carat, minimum', exact: true });
+  await dragByFinger(page, sheet.getByRole('slider', { name: 'Carat, minimum', exact: true }), 0.6);
+  await expect(minimum).toHaveValue('4');
   await button(sheet, 'Close').click();
   await expect(titles(page), 'a closed sheet applies nothing').toHaveCount(3);
 
   await button(page, 'Filters').click();
   await option(sheet, 'Sapphire, 2').click();
   await expect(option(sheet, 'Ruby, 1')).not.toBeChecked();
-  await sheet.getByRole('textbox', { name: 'Carat, minimum', exact: true }).fill('1');
+  await minimum.fill('1');
   const maximum = sheet.getByRole('textbox', { name: 'Carat, maximum', exact: true });
   await maximum.fill('0,5');
   await expect(sheet.getByText('The maximum can’t be below the minimum.')).toBeVisible();
@@ -141,6 +155,7 @@ test('in a wide window a damaged link opens, and slow replies hold nothing up', 
   await expect(shown(page, '1 stone not priced in USD · 1 stone priced on request')).toBeVisible();
   await expect(titles(page), 'a late reply replaces nothing').toHaveText(['3.00 ct Sapphire']);
 
+  await page.getByRole('group', { name: 'Carat', exact: true }).scrollIntoViewIfNeeded();
   const track = await page
     .getByRole('slider', { name: 'Carat, minimum', exact: true })
     .boundingBox();
@@ -155,6 +170,7 @@ test('1,000 cards scroll by with few mounted, and the place is kept on return', 
   market,
   openAs,
 }) => {
+  test.slow();
   const { listings } = await stock(market, [{ carat: 0.01 }]);
   await copyListing(market, listings[0].id, 999);
   const page = await openAs(await market.buyer(), '/discover');

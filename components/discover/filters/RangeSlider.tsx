@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { RADIUS, SHADOWS, TOUCH_TARGET } from '@/constants/theme';
 import { positionOf } from '@/domain/discover/stops';
@@ -122,7 +122,12 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.border,
   },
   barInRange: { backgroundColor: colours.chart },
-  control: { height: TOUCH_TARGET, justifyContent: 'center' },
+  // A browser would take a drag for a swipe back, or for selecting text.
+  control: {
+    height: TOUCH_TARGET,
+    justifyContent: 'center',
+    ...Platform.select({ web: { touchAction: 'pan-y', userSelect: 'none' } as const }),
+  },
   track: {
     height: TRACK,
     marginHorizontal: THUMB / 2,

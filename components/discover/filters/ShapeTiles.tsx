@@ -14,6 +14,8 @@ const HALF_GAP = 3;
 
 export function ShapeTiles({ options }: { options: FacetOption[] }) {
   const styles = useStyles();
+  // The line is kept for counts that are still to come, and left out where there will be none.
+  const isCounted = options.some((option) => 'note' in option);
   return (
     <Row wrap gap={0} align="stretch" style={styles.tiles}>
       {options.map(({ value, label, count, note, selected, toggle }) => (
@@ -38,9 +40,11 @@ export function ShapeTiles({ options }: { options: FacetOption[] }) {
             >
               {label}
             </Text>
-            <Text variant="caption" colour="secondary" style={styles.count}>
-              {note}
-            </Text>
+            {isCounted && (
+              <Text variant="caption" colour="secondary" style={styles.count}>
+                {note}
+              </Text>
+            )}
           </View>
         </Touchable>
       ))}
