@@ -1,6 +1,8 @@
 import { entriesUnder, keysUnder, type KeyValueStorage } from './keyValueStorage';
 
 const PREFIX = 'brifka.seen.';
+/** Raise it when a reply changes shape, and the copies in the old shape are erased unread. */
+const FORMAT = 1;
 
 // A browser gives an origin about 5 million characters, and Android gives AsyncStorage 6 MB.
 const BOUNDS = { copies: 400, characters: 1_500_000, charactersEach: 300_000 };
@@ -26,7 +28,7 @@ export function createOfflineCopies(storage: KeyValueStorage, bounds = BOUNDS) {
     /** Reads this session's copies, and erases every other's. */
     async open(token: string | null): Promise<void> {
       // Enough of the token to tell sessions apart, and far too little to act as one.
-      const own = token && `${PREFIX}${token.slice(-6)}.`;
+      const own = token && `${PREFIX}${FORMAT}.${token.slice(-6)}.`;
       [prefix, copies] = [own, new Map()];
       const stored = own ? await entriesUnder(storage, own) : [];
       const everyKey = await keysUnder(storage, PREFIX);
