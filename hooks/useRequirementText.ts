@@ -25,19 +25,19 @@ export function useRequirementText() {
       .map((value) => choice(CRITERIA_LISTS[list], value))
       .join(t('finder.listSeparator'));
 
+  function name(wanted: RequirementName): string {
+    const species = term('species', wanted.species);
+    const [variety, another] = wanted.varieties;
+    if (!variety || another) return species;
+    return t('common.varietyOfSpecies', { species, variety: term('variety', variety) });
+  }
+
   return {
+    name,
+    weight,
     choices,
     /** "Royal blue Sapphire · 2–3 ct" */
-    title(wanted: RequirementName) {
-      const species = term('species', wanted.species);
-      const [variety, another] = wanted.varieties;
-      const name =
-        variety && !another
-          ? t('common.varietyOfSpecies', { species, variety: term('variety', variety) })
-          : species;
-      // The weight moves to a second line whole, or not at all.
-      return dotted(name, weight(wanted)?.replaceAll(' ', '\u00a0'));
-    },
+    title: (wanted: RequirementName) => dotted(name(wanted), weight(wanted)),
     /** "Oval, Cushion · Untreated · Sri Lanka": all that the title leaves out about the stone. */
     summary: (wanted: Criteria) =>
       dotted(

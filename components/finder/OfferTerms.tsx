@@ -88,7 +88,7 @@ function UnlistedStone({ stone }: { stone: Pick<Listing, 'species' | 'carat'> })
 interface OfferTermsProps {
   offer: Offer;
   requirement: Requirement;
-  /** More badges, beside the one about the budget. */
+  /** Badges to stand beside the price. */
   children?: ReactNode;
 }
 
@@ -113,12 +113,10 @@ export function OfferTerms({ offer, requirement, children }: OfferTermsProps) {
           <Text variant="figure" colour={stands(offer) ? 'brand' : 'secondary'}>
             {price ? format.money(price, currency) : t('common.onRequest')}
           </Text>
-          {stands(offer) && (
-            <Row wrap gap={SPACE.tight} style={styles.badges}>
-              {children}
-              <BudgetBadge within={isWithinBudget(offer, requirement)} />
-            </Row>
-          )}
+          <Row wrap gap={SPACE.tight} style={styles.badges}>
+            {children}
+            {offer.status === 'sent' && <BudgetBadge within={isWithinBudget(offer, requirement)} />}
+          </Row>
         </Row>
         <Text variant="small" colour="secondary">
           {dotted(

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CompanyName } from '@/components/access/CompanyName';
-import { Badge, Card, Divider, Icon, Row, Text } from '@/components/ui';
+import { Badge, Card, Divider, Icon, Row, Text, type TextProps } from '@/components/ui';
 import { SPACE, type Tone } from '@/constants/theme';
 import type { RequirementStatus } from '@/domain/finder/statuses';
-import type { Requirement, RequirementFields } from '@/domain/finder/types';
+import type { Requirement, RequirementFields, RequirementName } from '@/domain/finder/types';
 import type { Company } from '@/domain/member';
 import type { Instant } from '@/domain/wire';
 import { useRequirementText } from '@/hooks/useRequirementText';
@@ -52,6 +52,27 @@ export function TimeLeft({ requirement }: { requirement: Posted }) {
   );
 }
 
+/** In two parts, so that the weight moves to a second line whole. */
+export function RequirementTitle({
+  wanted,
+  variant,
+}: {
+  wanted: RequirementName;
+  variant: TextProps['variant'];
+}) {
+  const text = useRequirementText();
+  const weight = text.weight(wanted);
+  return (
+    <Row wrap gap={0}>
+      <Text variant={variant} style={styles.shrink}>
+        {text.name(wanted)}
+        {weight && ' · '}
+      </Text>
+      <Text variant={variant}>{weight}</Text>
+    </Row>
+  );
+}
+
 /** What every card of a requirement begins with: the stone, the budget and the time left. */
 export function RequirementBrief({ requirement }: { requirement: Posted }) {
   const { t } = useTranslation();
@@ -63,7 +84,7 @@ export function RequirementBrief({ requirement }: { requirement: Posted }) {
       <Row gap={SPACE.between}>
         <WantedGem wanted={requirement} />
         <View style={styles.fill}>
-          <Text variant="row">{text.title(requirement)}</Text>
+          <RequirementTitle wanted={requirement} variant="row" />
           <Text variant="caption" colour="secondary" numberOfLines={2}>
             {dotted(pieces > 1 && t('common.pieces', { pieces }), text.summary(requirement))}
           </Text>
@@ -82,9 +103,9 @@ export function RequirementBrief({ requirement }: { requirement: Posted }) {
 export function BuyerLine({ buyer }: { buyer: Company }) {
   const { country } = useVocabulary();
   return (
-    <Row spread>
-      <CompanyName company={buyer} variant="small" weight="medium" numberOfLines={1} />
-      <Text variant="caption" colour="secondary" numberOfLines={1} style={styles.country}>
+    <Row spread wrap>
+      <CompanyName company={buyer} variant="small" weight="medium" />
+      <Text variant="caption" colour="secondary">
         {country(buyer.country)}
       </Text>
     </Row>
@@ -112,5 +133,5 @@ export function RequirementCard({ requirement, unread, children }: RequirementCa
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  country: { maxWidth: '45%', flexShrink: 0 },
+  shrink: { flexShrink: 1 },
 });

@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useRequirementText } from '@/hooks/useRequirementText';
 import { themedStyles } from '@/hooks/useTheme';
 
-import { RequirementBadge, TimeLeft } from './RequirementCard';
+import { RequirementBadge, RequirementTitle, TimeLeft } from './RequirementCard';
 import { WantedGem } from './WantedGem';
 
 /** A member's own words, on a requirement or a response. */
@@ -56,10 +56,10 @@ export function RequirementFacts({ requirement, folded }: RequirementFactsProps)
       <Row gap={SPACE.between}>
         <WantedGem wanted={requirement} size={56} />
         <Column gap={SPACE.tight} style={styles.fill}>
-          <Text variant="section" role="heading" aria-level={2}>
-            {text.title(requirement)}
-          </Text>
-          <Row wrap>
+          <View accessible role="heading" aria-level={2}>
+            <RequirementTitle wanted={requirement} variant="section" />
+          </View>
+          <Row wrap style={styles.standing}>
             <RequirementBadge status={requirement.status} />
             {requirement.status === 'open' && <TimeLeft requirement={requirement} />}
           </Row>
@@ -101,6 +101,7 @@ export function RequirementFacts({ requirement, folded }: RequirementFactsProps)
 const useStyles = themedStyles((colours) => ({
   card: { borderRadius: RADIUS.feature },
   fill: { flex: 1 },
+  standing: { rowGap: SPACE.tight },
   fold: { marginHorizontal: -SPACE.between },
   budget: {
     padding: SPACE.between,

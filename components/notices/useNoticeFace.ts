@@ -29,14 +29,16 @@ export function useNoticeFace(): (notice: Notice) => NoticeFace {
 
   return (notice) => {
     const name = notice.sender?.companyName ?? '';
-    const wanted = notice.requirement ? text.title(notice.requirement) : '';
+    const { requirement } = notice;
+    const wanted = requirement ? text.title(requirement) : '';
     switch (notice.kind) {
       case 'match':
         return {
           icon: notice.bySpecialty ? 'ribbon' : 'locate',
           tone: 'brand',
-          title: t('notices.wanted', { wanted }),
+          title: t('notices.wanted', { wanted: requirement && text.name(requirement) }),
           detail: dotted(
+            requirement && text.weight(requirement),
             t(notice.bySpecialty ? 'finder.incoming.specialty' : 'notices.match'),
             name,
           ),

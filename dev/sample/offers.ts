@@ -49,7 +49,7 @@ const STORIES: Story[] = [
     wanted: { species: 'emerald', shapes: ['emerald', 'asscher'], caratMin: 1.5, caratMax: 3, treatments: ['none', 'oil'], budgetMax: 9000,
       notes: 'For an Art Deco style ring. Minor oil at most, and a clean table.' },
     replies: [['Johari', 'declined', 'Zambian, very clean.'], ['Halvorsen', 'withdrawn', 'In New York, ready to go.'],
-      ['Esmeraldas', 'accepted', 'Cut in our own workshop in Bogotá. Seven days on memo.'], ['Creekside', 'sent', 'Price includes insured shipping from Dubai.']] },
+      ['Esmeraldas', 'accepted', 'Recut in our own workshop. Seven days on memo.'], ['Creekside', 'sent', 'Price includes insured shipping from Dubai.']] },
   { buyer: 'Maison', daysAgo: 3, openFor: 21,
     wanted: { species: 'sapphire', colours: ['blue'], shapes: ['oval', 'cushion'], caratMin: 2, caratMax: 3.5, treatments: ['none'], origins: ['LK', 'MG'], budgetMin: 5000, budgetMax: 12_000,
       notes: 'Centre stone for a three-stone ring. Bright in evening light, no visible zoning. We would want it on memo for a week.' },

@@ -28,6 +28,9 @@ test('a match reaches the seller’s socket, in one frame however many a stone b
     sender: { id: buyer.id },
   });
   expect((await itemsOf(seller, '/notifications'))[0]).toEqual(notice);
+
+  await buyer.patch(`/requirements/${id}`, { status: 'closed' });
+  expect(await seller.get(`/requirements/incoming/${id}`)).toMatchObject({ status: 'closed' });
 });
 
 test('only a committed notice is delivered, even to a member with no plan', async () => {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDecideOfferMutation, useDiscussOfferMutation } from '@/api/endpoints/offers';
 import { asFailure } from '@/api/failure';
-import { Badge, Button, Card, Divider, Row, useConfirm } from '@/components/ui';
+import { Badge, Button, Card, Divider, Row, type useConfirm } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { stands } from '@/domain/finder/comparing';
 import { responseMoves, type Decision } from '@/domain/finder/lifecycle';
@@ -20,6 +20,8 @@ interface ReceivedOfferProps {
   offer: Offer;
   requirement: Requirement;
   isLowest: boolean;
+  /** The list's own, so that a question outlasts a change in the order of the cards. */
+  confirm: ReturnType<typeof useConfirm>['confirm'];
 }
 
 function openConversation({ data, error }: { data?: Offer; error?: unknown }) {
@@ -27,11 +29,10 @@ function openConversation({ data, error }: { data?: Offer; error?: unknown }) {
   else toast(asFailure(error).message, 'error');
 }
 
-export function ReceivedOffer({ offer, requirement, isLowest }: ReceivedOfferProps) {
+export function ReceivedOffer({ offer, requirement, isLowest, confirm }: ReceivedOfferProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
-  const { confirm, confirmSheet } = useConfirm();
   const [decideOffer, deciding] = useDecideOfferMutation();
   const [discuss, discussing] = useDiscussOfferMutation();
   const { id, version, seller, status, price, currency } = offer;
@@ -59,11 +60,11 @@ export function ReceivedOffer({ offer, requirement, isLowest }: ReceivedOfferPro
     busy: deciding.isLoading && deciding.originalArgs?.decision === decision,
     disabled: deciding.isLoading || !online,
     onPress: () => decide(decision),
-    style: styles.button,
+    style: styles.grow,
   });
 
   return (
-    <Card>
+    <Card style={styles.grow}>
       <CompanyRow
         company={seller}
         when={
@@ -71,11 +72,11 @@ export function ReceivedOffer({ offer, requirement, isLowest }: ReceivedOfferPro
             ? t('finder.offer.revised', { when: changedAt })
             : changedAt
         }
-        trailing={status !== 'sent' && <OfferBadge status={status} />}
       />
       <Divider />
       <OfferTerms offer={offer} requirement={requirement}>
         {isLowest && <Badge tone="brand" label={t('finder.offer.lowest')} />}
+        {status !== 'sent' && <OfferBadge status={status} />}
       </OfferTerms>
       {stands(offer) && (
         <Row wrap style={styles.buttons}>
@@ -90,7 +91,7 @@ export function ReceivedOffer({ offer, requirement, isLowest }: ReceivedOfferPro
             onPress={async () =>
               openConversation(offer.threadId ? { data: offer } : await discuss(id))
             }
-            style={styles.button}
+            style={styles.grow}
           />
           {responseMoves(requirement.status, status).includes('accepted') && (
             <>
@@ -100,9 +101,11 @@ export function ReceivedOffer({ offer, requirement, isLowest }: ReceivedOfferPro
           )}
         </Row>
       )}
-      {confirmSheet}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { rowGap: SPACE.small }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  buttons: { rowGap: SPACE.small, marginTop: 'auto' },
+  grow: { flexGrow: 1 },
+});

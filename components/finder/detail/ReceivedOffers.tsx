@@ -1,13 +1,24 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useOffersInfiniteQuery } from '@/api/endpoints/offers';
-import { Column, EmptyState, PagedList, Segmented } from '@/components/ui';
+import { Column, EmptyState, PagedList, Segmented, useConfirm } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
 import { lowestPerCarat, OFFER_SORTS, sortOffers, type OfferSort } from '@/domain/finder/comparing';
 import type { OwnRequirement } from '@/domain/finder/types';
+import { useIsWide } from '@/hooks/useTheme';
 
 import { RequirementFacts } from '../RequirementFacts';
 import { ReceivedOffer } from './ReceivedOffer';
+
+const COLUMNS = 3;
+const HALF_GAP = SPACE.between / 2;
+const SIDE_BY_SIDE = {
+  width: 'wide',
+  numColumns: COLUMNS,
+  columnWrapperStyle: { marginHorizontal: -HALF_GAP },
+} as const;
 
 interface ReceivedOffersProps {
   requirement: OwnRequirement;
@@ -17,6 +28,8 @@ interface ReceivedOffersProps {
 
 export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: ReceivedOffersProps) {
   const { t } = useTranslation();
+  const { confirm, confirmSheet } = useConfirm();
+  const isWide = useIsWide();
   const [sort, setSort] = useState<OfferSort>('newest');
   const query = useOffersInfiniteQuery(requirement.id);
   const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
@@ -44,6 +57,8 @@ export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: Receive
 
   return (
     <PagedList
+      key={String(isWide)}
+      {...(isWide && SIDE_BY_SIDE)}
       query={{
         ...query,
         currentData: currentData && { pages: [{ items: offers, nextCursor: null }] },
@@ -62,10 +77,18 @@ export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: Receive
               onChange={setSort}
             />
           )}
+          {confirmSheet}
         </Column>
       }
       renderItem={({ item }) => (
-        <ReceivedOffer offer={item} requirement={requirement} isLowest={item === lowest} />
+        <View style={isWide && styles.cell}>
+          <ReceivedOffer
+            offer={item}
+            requirement={requirement}
+            isLowest={item === lowest}
+            confirm={confirm}
+          />
+        </View>
       )}
       empty={
         <EmptyState
@@ -78,3 +101,7 @@ export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: Receive
     />
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { width: `${100 / COLUMNS}%`, paddingHorizontal: HALF_GAP },
+});

@@ -15,6 +15,7 @@ import {
   UnderlineTabs,
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useTheme';
 
 import { EndingButtons } from './EndingButtons';
 import { ReceivedOffers } from './ReceivedOffers';
@@ -25,6 +26,7 @@ export function RequirementScreen() {
   const [tab, setTab] = useState<'responses' | 'stones'>('responses');
   const query = useRequirementQuery(id);
   const stones = useMatchingStonesInfiniteQuery(id);
+  const width = useIsWide() ? 'wide' : 'form';
   useReadNoticesAbout(id);
 
   const loaded = showableData(query);
@@ -35,6 +37,7 @@ export function RequirementScreen() {
     <Screen
       title={t('finder.requirement')}
       back="/finder"
+      width={width}
       scroll={!loaded}
       subheader={
         isOpen && (
@@ -58,7 +61,7 @@ export function RequirementScreen() {
       <QueryView query={query}>
         {(requirement) =>
           isOpen && tab === 'stones' ? (
-            <View style={[styles.grid, centred('form')]}>
+            <View style={[styles.grid, centred(width)]}>
               <StoneGrid
                 query={stones}
                 empty={

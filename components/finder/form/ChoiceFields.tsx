@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ShapeTiles, TILES_IN_A_ROW } from '@/components/discover/filters/ShapeTiles';
 import { Button, Chip, Field, Row, Text } from '@/components/ui';
@@ -8,6 +8,7 @@ import { SPACE } from '@/constants/theme';
 import type { Option } from '@/hooks/useVocabulary';
 
 const CHIPS_AT_FIRST = 6;
+const TILES_FIT_FROM = 360;
 
 interface ChoicesProps {
   label: string;
@@ -91,6 +92,7 @@ export function ChipsField({
 }
 
 export function ShapesField(choices: ChoicesProps) {
+  if (useWindowDimensions().width < TILES_FIT_FROM) return <ChipsField {...choices} />;
   return (
     <ShortList atFirst={TILES_IN_A_ROW} {...choices}>
       {(shown) => <ShapeTiles options={shown} />}
@@ -99,6 +101,6 @@ export function ShapesField(choices: ChoicesProps) {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: SPACE.tight },
-  more: { marginTop: -SPACE.between, marginBottom: -SPACE.small },
+  group: { gap: 2 },
+  more: { marginVertical: -SPACE.small },
 });

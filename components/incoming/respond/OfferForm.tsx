@@ -120,6 +120,7 @@ export function OfferForm({ requirement, picked }: OfferFormProps) {
     <Screen
       title={t(respondLabel(requirement))}
       back={requirementPage}
+      scroll={false}
       footer={
         <>
           <Banner

@@ -12,6 +12,7 @@ import { listings } from '@/server/features/listings/tables';
 import { fromOwnMatches, isInStock } from '@/server/features/matching/rule';
 import { coverPhoto, PREVIEW_PHOTOS } from '@/server/features/matching/stones';
 import { profiles } from '@/server/features/members/tables';
+import { notices } from '@/server/features/notifications/tables';
 import { favouringIndexes } from '@/server/features/search/planner';
 import type { Context } from '@/server/platform/context';
 import { newestFirst } from '@/server/platform/paging';
@@ -24,18 +25,22 @@ type Seller = Pick<Profile, 'id' | 'specialties'>;
 
 const filterSchema = object({ view: keyOf(INCOMING_VIEWS), inStock: boolean(), listingId: uuid() });
 
+function wasOpenedBy(sellerId: string) {
+  const { sellerId: opener, requirementId } = openedRequirements;
+  return sql<boolean>`exists (select from ${openedRequirements} where ${opener} = ${sellerId} and ${requirementId} = ${requirements.id})`;
+}
+
+const wasAnnouncedTo = (sellerId: string) =>
+  sql`exists (select from ${notices} where ${notices.profileId} = ${sellerId} and ${notices.requirementId} = ${requirements.id})`;
+
 /** Other members' requirements, each beside this seller's response if there is one. */
 function selectForSeller(ctx: Context, sellerId: string, which?: SQL) {
   const matches = fromOwnMatches(ctx, sellerId);
-  const opened = and(
-    eq(openedRequirements.sellerId, sellerId),
-    eq(openedRequirements.requirementId, requirements.id),
-  );
   return ctx.db
     .select({
       ...requirementColumns,
       answeredAt: responses.updatedAt,
-      wasOpened: sql<boolean>`exists (select from ${openedRequirements} where ${opened})`,
+      wasOpened: wasOpenedBy(sellerId),
       matchCount: sql`(select count(*) ${matches})`.mapWith(Number),
       matchPhotos: sql<string[]>`array(select ${coverPhoto} ${matches} limit ${PREVIEW_PHOTOS})`,
     })
@@ -66,9 +71,10 @@ async function presentIncoming(
   }));
 }
 
-/** Any open requirement, whether or not it is in Incoming, and any that the seller has answered. */
+/** Any open requirement, whether or not it is in Incoming, and any ended one that the seller knew of. */
 export async function readIncoming(ctx: Context, seller: Seller, id: string) {
-  const visible = and(eq(requirements.id, id), or(isOpen(ctx), isNotNull(responses.id)));
+  const known = or(isNotNull(responses.id), wasOpenedBy(seller.id), wasAnnouncedTo(seller.id));
+  const visible = and(eq(requirements.id, id), or(isOpen(ctx), known));
   return found(await presentIncoming(ctx, seller, await selectForSeller(ctx, seller.id, visible)));
 }
 
