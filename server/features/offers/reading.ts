@@ -41,15 +41,17 @@ type FoundOffer = Awaited<ReturnType<typeof selectOffers>>[number];
 async function presentOffers(ctx: Context, viewerId: string, found: FoundOffer[]) {
   const listingIds = found.flatMap(({ row }) => row.listingId ?? []);
   const stones = await listingsById(ctx, listingIds, viewerId);
-  return found.map(({ row, seller, threadId }): Offer => ({
-    ...row,
-    seller,
-    threadId,
-    listing: stones.get(row.listingId ?? '') ?? null,
-    pricePerCarat: row.price && row.carat && pricePerCarat(row.price, row.carat, row.currency),
-    createdAt: row.createdAt.toISOString(),
-    updatedAt: row.updatedAt.toISOString(),
-  }));
+  return found.map(({ row, seller, threadId }): Offer => {
+    const listing = stones.get(row.listingId ?? '') ?? null;
+    const carat = listing?.carat ?? row.carat;
+    return {
+      ...row,
+      ...{ seller, threadId, listing, carat },
+      pricePerCarat: row.price && carat && pricePerCarat(row.price, carat, row.currency),
+      createdAt: row.createdAt.toISOString(),
+      updatedAt: row.updatedAt.toISOString(),
+    };
+  });
 }
 
 export async function readOffers(ctx: Context, viewerId: string, which: SQL): Promise<Offer[]> {

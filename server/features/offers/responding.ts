@@ -18,11 +18,11 @@ async function termsOf(tx: Context, sellerId: string, offer: OfferInput) {
   const quoted = { ...offer, price: offer.offeredPrice, status: 'sent' as const };
   if (!offer.listingId) return quoted;
   const [stone] = await tx.db
-    .select({ carat: listings.carat, price: listings.askingPrice, currency: listings.currency })
+    .select({ price: listings.askingPrice, currency: listings.currency })
     .from(listings)
     .where(and(eq(listings.id, offer.listingId), eq(listings.sellerId, sellerId), onSale(tx)));
   if (!stone) throw invalid({ listingId: problem('finder.problems.notYourStone') });
-  return offer.offeredPrice ? { ...quoted, carat: stone.carat } : { ...quoted, ...stone };
+  return { ...quoted, ...(!offer.offeredPrice && stone), carat: null };
 }
 
 /** Sends a seller's one response, or changes it, and gives its id. */

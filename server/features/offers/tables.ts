@@ -26,7 +26,7 @@ export const responses = pgTable(
     sellerId: ownedBy(),
     listingId: uuid().references(() => listings.id, { onDelete: 'set null' }),
     offeredPrice: money(),
-    // Copied from a linked listing, so that editing it cannot change an offer behind its version.
+    // Copied from a linked listing, so that repricing it cannot change an offer behind its version.
     price: money(),
     carat: carats(),
     currency: text().notNull(),
