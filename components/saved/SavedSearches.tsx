@@ -22,6 +22,7 @@ import {
 } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { SavedSearch } from '@/domain/search/types';
+import { useBackToDiscover } from '@/hooks/useBackToDiscover';
 import { useFilterLabels } from '@/hooks/useFilterLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -78,6 +79,7 @@ function SavedSearchCard({ search, onEdit }: { search: SavedSearch; onEdit(): vo
 }
 
 export function SavedSearches({ query }: { query: Query<SavedSearch[]> }) {
+  const backToDiscover = useBackToDiscover();
   const { t } = useTranslation();
   const [edited, setEdited] = useState<SavedSearch>();
   return (
@@ -95,7 +97,7 @@ export function SavedSearches({ query }: { query: Query<SavedSearch[]> }) {
               help={t('discover.shortlist.noSearchesHelp')}
               action={{
                 label: t('discover.shortlist.browse'),
-                onPress: () => router.dismissTo('/discover'),
+                onPress: backToDiscover,
               }}
             />
           )

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +8,7 @@ import { StoneGrid } from '@/components/stone/StoneGrid';
 import { Chip, EmptyState } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
+import { useBackToDiscover } from '@/hooks/useBackToDiscover';
 
 /** A shortlist exists to be compared, so here that takes one tap. */
 function ComparableCard({ listing }: { listing: Listing }) {
@@ -31,6 +31,7 @@ function ComparableCard({ listing }: { listing: Listing }) {
 }
 
 export function SavedStones() {
+  const backToDiscover = useBackToDiscover();
   const { t } = useTranslation();
   return (
     <StoneGrid
@@ -44,7 +45,7 @@ export function SavedStones() {
           help={t('discover.shortlist.noStonesHelp')}
           action={{
             label: t('discover.shortlist.browse'),
-            onPress: () => router.dismissTo('/discover'),
+            onPress: backToDiscover,
           }}
         />
       }
