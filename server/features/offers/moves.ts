@@ -10,7 +10,7 @@ import { found, Refusal } from '@/server/platform/refusal';
 
 import { responses, type ResponseRow } from './tables';
 
-export interface Exchange {
+interface Exchange {
   requirement: RequirementRow;
   response?: ResponseRow;
 }
