@@ -26,7 +26,7 @@ export const goTo = (href) => act(async () => router.navigate(href));
 /** Presses a control, and lets what that starts run as far as it can without waiting. */
 export async function press(name) {
   const control = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
   await letPass(0);
 }
 
