@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useBlocksInfiniteQuery } from '@/api/endpoints/blocks';
-import { Avatar, EmptyState, PagedList, RowCard, Screen } from '@/components/ui';
+import { CompanyRow } from '@/components/finder/CompanyRow';
+import { Card, EmptyState, PagedList, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
 import { UnblockButton } from './UnblockButton';
@@ -16,12 +17,13 @@ export function BlockedScreen() {
         query={useBlocksInfiniteQuery()}
         keyExtractor={({ company }) => company.id}
         renderItem={({ item: { company, createdAt } }) => (
-          <RowCard
-            leading={<Avatar name={company.companyName} />}
-            title={company.companyName}
-            detail={t('chat.block.since', { date: format.date(createdAt) })}
-            trailing={<UnblockButton company={company} />}
-          />
+          <Card>
+            <CompanyRow
+              company={company}
+              when={t('chat.block.since', { date: format.date(createdAt) })}
+            />
+            <UnblockButton company={company} />
+          </Card>
         )}
         empty={
           <EmptyState
