@@ -37,7 +37,7 @@ export interface StockGap {
   requirements: number;
 }
 
-export interface DayCount {
+interface DayCount {
   date: PlainDate;
   count: number;
 }

@@ -1,4 +1,5 @@
 import { and, count, eq, gte, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
 import { FEWEST_LIKE_STONES, INSIGHT_RULES, type PriceStanding } from '@/domain/analytics';
 import type { Listing } from '@/domain/listing';
@@ -28,12 +29,17 @@ const isComparable = (ctx: Context) =>
   and(onSale(ctx), sql`${listings.pieces} = 1`, isNotNull(listings.askingPerCarat));
 
 /** Other sellers' single, priced stones of the same kind as any that `own` picks out. */
-const isLike = (ctx: Context, sellerId: string, own: SQL | undefined) =>
-  and(
+function isLike(ctx: Context, sellerId: string, own: SQL | undefined) {
+  const asOwn = (column: AnyPgColumn) =>
+    sql`${column} = any(array(select distinct ${column} from ${listings} where ${own}))`;
+  return and(
     isComparable(ctx),
     ne(listings.sellerId, sellerId),
-    sql`(${KIND}) in (select ${KIND} from ${listings} where ${own})`,
+    ...[listings.labGrown, listings.species, listings.currency].map(asOwn),
+    // `is true` keeps it a look-up. As a join, each species is read again for every kind.
+    sql`((${KIND}) in (select distinct ${KIND} from ${listings} where ${own})) is true`,
   );
+}
 
 /** Always a price that somebody asks, so it has no more decimals than its currency. */
 const priceAt = (fraction: number) =>
@@ -68,7 +74,8 @@ export async function readPriceStanding(
 export function isOverpriced(ctx: Context, sellerId: string): SQL {
   const { dearerThanTenths, overMedianPercent } = INSIGHT_RULES;
   const own = and(eq(listings.sellerId, sellerId), isComparable(ctx));
-  const kindName = sql`concat_ws(' ', ${KIND})`;
+  // Sorting by one key, byte by byte, is much faster than by seven in a language's order.
+  const kindName = sql`concat_ws(' ', ${KIND}) collate "C"`;
   const ceilings = ctx.db
     .select({
       kind: kindName.as('kind'),
@@ -79,7 +86,7 @@ export function isOverpriced(ctx: Context, sellerId: string): SQL {
     })
     .from(listings)
     .where(isLike(ctx, sellerId, own))
-    .groupBy(KIND)
+    .groupBy(kindName)
     .having(gte(count(), FEWEST_LIKE_STONES))
     .as('ceilings');
   const above = ctx.db
