@@ -9,6 +9,7 @@ import type { Context } from '@/server/platform/context';
 import { countsAs, sellerEvents } from './counting';
 import { isOverpriced } from './likeStones';
 import { periodOf } from './period';
+import { withoutNestedLoops } from './planner';
 
 /** The seller's stones that an insight is about. Its count and its list both come from here. */
 export function concerns(ctx: Context, sellerId: string, insight: StoneInsight): SQL | undefined {
@@ -37,7 +38,7 @@ export function concerns(ctx: Context, sellerId: string, insight: StoneInsight):
 
 export async function readInsights(ctx: Context, sellerId: string): Promise<StoneInsights> {
   const countOf = (insight: StoneInsight) =>
-    ctx.db.$count(listings, concerns(ctx, sellerId, insight));
+    withoutNestedLoops(ctx, ({ db }) => db.$count(listings, concerns(ctx, sellerId, insight)));
   const [unasked, overpriced, unseen] = await Promise.all([
     countOf('unasked'),
     countOf('overpriced'),

@@ -22,6 +22,7 @@ import { parse } from '@/server/platform/refusal';
 import { countsAs, during, figureColumns, sellerEvents } from './counting';
 import { concerns } from './insights';
 import { periodOf, type Period } from './period';
+import { withoutNestedLoops } from './planner';
 
 const wholeNumber = () =>
   number().integer().min(Number.MIN_SAFE_INTEGER).max(Number.MAX_SAFE_INTEGER).required();
@@ -100,15 +101,17 @@ export async function rankStones(
   );
   const scored = scoreStones(ctx, sellerId, period, sort, chosen);
   const [rows, threadsWithoutStone] = await Promise.all([
-    ctx.db
-      .select()
-      .from(scored)
-      .where(
-        after &&
-          sql`(${scored.score}, ${scored.published}, ${scored.id}) < (${after.score}, ${after.published}, ${after.id})`,
-      )
-      .orderBy(desc(scored.score), desc(scored.published), desc(scored.id))
-      .limit(limit + 1),
+    withoutNestedLoops(ctx, ({ db }) =>
+      db
+        .select()
+        .from(scored)
+        .where(
+          after &&
+            sql`(${scored.score}, ${scored.published}, ${scored.id}) < (${after.score}, ${after.published}, ${after.id})`,
+        )
+        .orderBy(desc(scored.score), desc(scored.published), desc(scored.id))
+        .limit(limit + 1),
+    ),
     ctx.db.$count(
       events,
       and(sellerEvents(sellerId, period, ['threads']), isNull(events.listingId)),
