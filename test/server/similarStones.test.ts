@@ -28,7 +28,7 @@ describe('similar stones', () => {
   test('are offered for a sold stone, but tell nothing of a draft', async () => {
     const [seller, buyer] = [await market.seller(), await market.buyer()];
     const [sold, other] = [await seller.publish(), await seller.publish()];
-    await seller.patch(pathOf(sold), { status: 'sold' });
+    await seller.patch(`/listings/${sold.id}`, { status: 'sold' });
     expect((await buyer.get(`/listings/${sold.id}/similar`)).items).toMatchObject([
       { id: other.id },
     ]);
