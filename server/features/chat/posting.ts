@@ -132,6 +132,6 @@ export async function markRead(
   { threadId, seq }: Reading,
 ): Promise<void> {
   const [moved] = await advanceReadSeq(ctx).execute({ threadId, memberId: readerId, seq });
-  if (moved) await threadRead.send(ctx, { threadId, readerId, ...moved });
-  else await requireOwnThread(ctx, readerId, threadId);
+  if (!moved) return requireOwnThread(ctx, readerId, threadId);
+  await threadRead.send(ctx, { threadId, readerId, otherId: moved.otherId, seq: moved.seq });
 }

@@ -40,6 +40,11 @@ export const advanceReadSeq = prepared((db) => {
         lt(readSeqOf(memberId), place),
       ),
     )
-    .returning({ seq: readSeqOf(memberId), otherId: otherThan(memberId) })
+    .returning({
+      seq: readSeqOf(memberId),
+      otherId: otherThan(memberId),
+      // Messages would queue behind this write to disk, and a crash only leaves one unread again.
+      unflushed: sql`set_config('synchronous_commit', 'off', true)`,
+    })
     .prepare('advance_read_seq');
 });
