@@ -15,6 +15,8 @@ import { SocketHub } from './platform/socketHub';
 
 const SERVICE_RESTART = 1012;
 const SHUTDOWN_GRACE_MS = 10_000;
+// A query that was planned badly must not keep its connection for good.
+const STATEMENT_TIMEOUT_MS = 110_000;
 const IDLE_SWEEP_MS = 100;
 // Longer than the 60 s for which proxies commonly keep an idle connection.
 const KEEP_ALIVE_MS = 65_000;
@@ -55,7 +57,11 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { settings, log } = services;
   await migrateDatabase(settings.databaseUrl);
-  const database = openDatabase(settings.databaseUrl, settings.databasePoolSize);
+  const database = openDatabase(
+    settings.databaseUrl,
+    settings.databasePoolSize,
+    STATEMENT_TIMEOUT_MS,
+  );
   const jobs = await openJobs(database.db, log, workers);
   const ctx: Context = { ...services, db: database.db, jobs: jobs.sink, sockets: new SocketHub() };
 

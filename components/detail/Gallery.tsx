@@ -14,12 +14,10 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
 import { themedStyles } from '@/hooks/useTheme';
 
+import { picturesOf } from './pictures';
+
 const THUMBNAIL = 52;
 const DRAG_SLOP = 10;
-
-/** The photos, then the certificate. */
-export const picturesOf = ({ photos, certImageUrl }: Listing) =>
-  certImageUrl ? [...photos, certImageUrl] : photos;
 
 // An upward drag on the picture belongs to the page.
 function onlySideways(pan: CarouselPanGesture) {

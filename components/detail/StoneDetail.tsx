@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useRecordViewMutation } from '@/api/endpoints/events';
 import { CompareLink } from '@/components/compare/CompareLink';
+import { useHeavyParts } from '@/components/deferred/useHeavyParts';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { ZoomViewer } from '@/components/photos/ZoomViewer';
 import { SaveButton } from '@/components/saved/SaveButton';
+import { StonePhoto } from '@/components/stone/StonePhoto';
 import { Button, Row, Text } from '@/components/ui';
 import type { Listing } from '@/domain/listing';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,8 +19,8 @@ import { useIsWide } from '@/hooks/useTheme';
 
 import { AttributeTable } from './AttributeTable';
 import { CertificateCard } from './CertificateCard';
-import { Gallery, picturesOf } from './Gallery';
 import { OwnerPanel } from './OwnerPanel';
+import { picturesOf } from './pictures';
 import { SellersOtherStones, SimilarStones } from './RelatedStones';
 import { SellerCard } from './SellerCard';
 import { StoneActions } from './StoneActions';
@@ -37,6 +39,7 @@ export function StoneDetail({ stone }: { stone: Listing }) {
   const [zoomed, setZoomed] = useState<number | null>(null);
   const [reporting, setReporting] = useState(false);
   const { id, publishedAt } = stone;
+  const parts = useHeavyParts();
   const pictures = picturesOf(stone);
 
   useEffect(() => {
@@ -47,9 +50,16 @@ export function StoneDetail({ stone }: { stone: Listing }) {
     <>
       <Layout
         title={title}
-        gallery={(frame) => (
-          <Gallery key={pictures.join()} stone={stone} onZoom={setZoomed} {...frame} />
-        )}
+        gallery={(frame) =>
+          parts ? (
+            <parts.Gallery key={pictures.join()} stone={stone} onZoom={setZoomed} {...frame} />
+          ) : (
+            <StonePhoto
+              fileUrl={pictures[0]}
+              style={{ width: frame.width, height: frame.height }}
+            />
+          )
+        }
         actions={
           <>
             {isComparing && <CompareLink raised />}

@@ -1,10 +1,10 @@
 import { useFonts } from 'expo-font';
-import { useEffect, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Fragment, useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
 import type { Services } from '@/api/services';
+import { bundledParts } from '@/components/deferred/useHeavyParts';
 import { FONT_ASSETS } from '@/constants/fontAssets';
 import { OutboxContext } from '@/hooks/useOutbox';
 import { ServicesContext } from '@/hooks/useServices';
@@ -13,6 +13,9 @@ import { watchConnection } from '@/store/watchConnection';
 
 import { PreferencesProvider } from './PreferencesProvider';
 
+// Only phones need a root for gestures.
+const GestureRoot = bundledParts?.GestureHandlerRootView ?? Fragment;
+
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
   const [{ store, outbox, persistor, readOfflineCopies }] = useState(() =>
     createAppStore(services),
@@ -20,7 +23,7 @@ export function AppProviders({ services, children }: { services: Services; child
   const [fontsLoaded, fontError] = useFonts(FONT_ASSETS);
   useEffect(() => watchConnection(store, services, outbox), [store, services, outbox]);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <ServicesContext value={services}>
         <Provider store={store}>
           <PersistGate persistor={persistor} onBeforeLift={readOfflineCopies}>
@@ -30,6 +33,6 @@ export function AppProviders({ services, children }: { services: Services; child
           </PersistGate>
         </Provider>
       </ServicesContext>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

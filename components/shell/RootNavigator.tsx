@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { SessionGuard } from '@/components/access/SessionGuard';
 import { EntitlementSync } from '@/components/billing/EntitlementSync';
 import { LiveConnection } from '@/components/chat/LiveConnection';
+import { HeavyPartsPrefetch } from '@/components/deferred/HeavyPartsPrefetch';
 import { NoticeListener } from '@/components/notices/NoticeListener';
 import { Toaster } from '@/components/ui';
 import { useIsSignedIn } from '@/hooks/useMe';
@@ -26,6 +27,7 @@ export function RootNavigator() {
       {isSignedIn && <LiveConnection />}
       {isSignedIn && <NoticeListener />}
       {isSignedIn && <EntitlementSync />}
+      {isSignedIn && <HeavyPartsPrefetch />}
       <Toaster />
     </ThemeProvider>
   );

@@ -7,7 +7,8 @@ import { Text } from './Text';
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const styles = useStyles();
-  const words = name.split(/[\s&]+/).filter(Boolean);
+  // Particles such as "du" and "of" give no initial.
+  const words = name.split(/[\s&]+(?:[a-z]{1,3}\s+)*/).filter(Boolean);
   const initials = words.slice(0, 2).map((word) => [...word][0]);
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>

@@ -14,10 +14,11 @@ const ignoreEvent = () => {};
 const wrap = (client: pg.Pool | pg.PoolClient): Database =>
   drizzle(client, { casing: 'snake_case' });
 
-export function openDatabase(connectionString: string, max: number) {
+export function openDatabase(connectionString: string, max: number, statementTimeoutMs?: number) {
   const pool = new pg.Pool({
     connectionString,
     max,
+    statement_timeout: statementTimeoutMs,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
   });

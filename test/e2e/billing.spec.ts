@@ -1,6 +1,5 @@
 import { expect, expectAccessible, shown, test } from './support/fixtures';
-
-const press = (page, name) => page.getByRole('button', { name }).click();
+import { press } from './support/forms';
 
 test('acceptance 3: purchase unlocks Discover', async ({ market, openAs }) => {
   await (await market.seller()).publish();

@@ -34,9 +34,9 @@ describe.each([
   });
 });
 
-test('the web app’s first load is about a megabyte of compressed script', () => {
+test('the web app’s first load is under a megabyte of compressed script', () => {
   const scripts = [...readFileSync('dist/web/index.html', 'utf8').matchAll(/<script src="(.+?)"/g)];
   const sizes = scripts.map(([, src]) => gzipSync(readFileSync(path.join('dist/web', src))).length);
   expect(sizes).not.toEqual([]);
-  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(1.1 * 2 ** 20);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(2 ** 20);
 });

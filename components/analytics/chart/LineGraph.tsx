@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { useHeavyParts } from '@/components/deferred/useHeavyParts';
+import { Skeleton, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { PlainDate } from '@/domain/wire';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
 
 import { datedPoints, valueAxis } from './axes';
-import { DayReader } from './DayReader';
 import { HEADROOM, type Plot } from './plot';
-import { TrendLines } from './TrendLines';
 
 const DIGIT_WIDTH = 8;
 const DATES_HEIGHT = 26;
@@ -31,6 +30,7 @@ interface LineGraphProps {
 export function LineGraph({ dates, values, earlier, ...reader }: LineGraphProps) {
   const styles = useStyles();
   const format = useFormat();
+  const parts = useHeavyParts();
   const height = useIsWide() ? 220 : 136;
   const [width, setWidth] = useState(0);
 
@@ -53,11 +53,12 @@ export function LineGraph({ dates, values, earlier, ...reader }: LineGraphProps)
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={{ height: HEADROOM + height + DATES_HEIGHT }}
     >
-      {plot.width > 0 && (
+      {!parts && <Skeleton height="100%" />}
+      {parts && plot.width > 0 && (
         <>
           <View aria-hidden style={styles.drawing}>
             <View style={styles.lines}>
-              <TrendLines {...plot} values={values} earlier={earlier} />
+              <parts.TrendLines {...plot} values={values} earlier={earlier} />
             </View>
             <View style={[styles.cursor, { left: xOf(reader.index) - 0.5, height }]} />
             <View
@@ -79,7 +80,7 @@ export function LineGraph({ dates, values, earlier, ...reader }: LineGraphProps)
                 ),
             )}
           </View>
-          <DayReader {...reader} plot={plot} days={dates.length} />
+          <parts.DayReader {...reader} plot={plot} days={dates.length} />
         </>
       )}
     </View>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHeavyParts } from '@/components/deferred/useHeavyParts';
 import { Chip, ChoiceBox, Field, Row, Sheet, Touchable } from '@/components/ui';
 import { daysAfter, latestDeadline } from '@/domain/finder/deadline';
 import type { PlainDate } from '@/domain/wire';
 import { useFormat } from '@/hooks/useFormat';
 
-import { DayPicker } from './DayPicker';
 import { today } from './values';
 
 const SHORTCUT_DAYS = [7, 14, 30];
@@ -19,6 +19,7 @@ interface DeadlineFieldProps {
 
 export function DeadlineField({ value, error, onChange }: DeadlineFieldProps) {
   const { t } = useTranslation();
+  const parts = useHeavyParts();
   const format = useFormat();
   const [open, setOpen] = useState(false);
   const label = t('finder.deadline');
@@ -51,7 +52,14 @@ export function DeadlineField({ value, error, onChange }: DeadlineFieldProps) {
             );
           })}
         </Row>
-        <DayPicker value={value} first={today()} last={latestDeadline(today())} onChange={choose} />
+        {parts && (
+          <parts.DayPicker
+            value={value}
+            first={today()}
+            last={latestDeadline(today())}
+            onChange={choose}
+          />
+        )}
       </Sheet>
     </Field>
   );
