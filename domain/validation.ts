@@ -105,7 +105,11 @@ export type Checked<Value> = { ok: true; value: Value } | { ok: false; problems:
 /** Casts and validates, reporting the first problem of every field together. */
 export function check<Value>(schema: yup.Schema<Value>, input: unknown): Checked<Value> {
   try {
-    const value = schema.validateSync(input, { abortEarly: false, stripUnknown: true });
+    const value = schema.validateSync(input, {
+      abortEarly: false,
+      stripUnknown: true,
+      disableStackTrace: true,
+    });
     return { ok: true, value };
   } catch (error) {
     // yup's casts throw on JSON that shadows built-in members, such as {"toString": 1}.

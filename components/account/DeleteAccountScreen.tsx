@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteAccount } from '@/api/endpoints/account';
 import { asFailure } from '@/api/failure';
-import { Points } from '@/components/joining/Points';
-import { Banner, Button, Card, Screen, Text, useConfirm } from '@/components/ui';
+import { Banner, Button, Card, Points, Screen, Text, useConfirm } from '@/components/ui';
 import { useAccount } from '@/hooks/useMe';
 import { useAppDispatch } from '@/hooks/useStore';
 import { signedOut } from '@/store/session';

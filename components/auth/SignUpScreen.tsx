@@ -4,8 +4,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { useSignUpMutation } from '@/api/endpoints/auth';
 import { JoiningProgress } from '@/components/joining/JoiningProgress';
-import { Points } from '@/components/joining/Points';
-import { Button, Column, goBack, HeroScreen } from '@/components/ui';
+import { Button, Column, goBack, HeroScreen, Points } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { signUpSchema } from '@/domain/credentials';
 import { useForm } from '@/hooks/useForm';

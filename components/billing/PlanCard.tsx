@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StorePlan } from '@/api/billing';
-import { Points } from '@/components/joining/Points';
-import { Badge, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Badge, Icon, Points, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SHADOWS, SPACE } from '@/constants/theme';
 import type { Plan } from '@/domain/member';
 import { useFormat } from '@/hooks/useFormat';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SelectField, SwitchRow, Text, TextField } from '@/components/ui';
+import { FieldRow, FormCard, SelectField, SwitchRow, Text, TextField } from '@/components/ui';
 import { isAmbiguousNumber } from '@/domain/numbers';
 import { claritiesOf, coloursOf, SHAPES, SPECIES, varietiesOf } from '@/domain/vocabulary';
 import { useFormat } from '@/hooks/useFormat';
@@ -8,7 +8,6 @@ import { useStoneText } from '@/hooks/useStoneText';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { withSpecies } from './editorValues';
-import { FieldRow, FormCard } from './FormCard';
 import type { Editor } from './useListingEditor';
 
 const SIDES = ['lengthMm', 'widthMm', 'depthMm'] as const;

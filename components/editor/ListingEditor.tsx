@@ -4,14 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { StatusBadge } from '@/components/stock/ListingStatus';
 import { StoneFace } from '@/components/stone/StoneCard';
-import { centred, Column, IconButton, Row, Screen, Text, useConfirm } from '@/components/ui';
+import {
+  centred,
+  Column,
+  FormScroller,
+  IconButton,
+  Row,
+  Screen,
+  Text,
+  useConfirm,
+} from '@/components/ui';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import type { Listing, ListingFields } from '@/domain/listing';
 import { useIsWide } from '@/hooks/useTheme';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { EditorFooter } from './EditorFooter';
-import { FormScroller } from './FormScroller';
 import { IdentityCard } from './IdentityCard';
 import { PhotosCard } from './PhotosCard';
 import { PriceCard } from './PriceCard';

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RemoveButton } from '@/components/photos/RemoveButton';
-import { ProgressBar } from '@/components/stock/ProgressBar';
-import { Badge, Icon, RemoteImage, Touchable } from '@/components/ui';
+import { Badge, Icon, ProgressBar, RemoteImage, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 

@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PhotoDropBox, PhotoSourceButtons } from '@/components/photos/PhotoDropBox';
-import { Field, IconButton, Row } from '@/components/ui';
+import { Field, FieldPlace, FormCard, IconButton, Row } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { LIMITS } from '@/domain/limits';
 import type { PickedPhoto } from '@/utils/photos';
 
-import { FormCard } from './FormCard';
-import { FieldPlace } from './FormScroller';
 import { PhotoTile } from './PhotoTile';
 import type { Editor } from './useListingEditor';
 

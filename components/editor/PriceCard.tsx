@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CurrencyField } from '@/components/finder/form/MoneyFields';
-import { OptionField, SwitchRow, Text, TextField } from '@/components/ui';
+import { FieldRow, FormCard, OptionField, SwitchRow, Text, TextField } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Option } from '@/hooks/useVocabulary';
 
-import { FieldRow, FormCard } from './FormCard';
 import type { Editor } from './useListingEditor';
 
 export function PriceCard({ editor, countries }: { editor: Editor; countries: Option[] }) {

@@ -2,11 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoDropBox } from '@/components/photos/PhotoDropBox';
-import { Chip, Field, OptionField, Row, SelectField, TextField } from '@/components/ui';
+import {
+  Chip,
+  Field,
+  FieldRow,
+  FormCard,
+  OptionField,
+  Row,
+  SelectField,
+  TextField,
+} from '@/components/ui';
 import { LABS, TREATMENTS } from '@/domain/vocabulary';
 import { useVocabulary, type Option } from '@/hooks/useVocabulary';
 
-import { FieldRow, FormCard } from './FormCard';
 import { PhotoTile } from './PhotoTile';
 import type { Editor } from './useListingEditor';
 

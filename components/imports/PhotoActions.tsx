@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProgressBar } from '@/components/stock/ProgressBar';
 import { useStockMove } from '@/components/stock/useStockMove';
-import { Banner, Button, Row, Text } from '@/components/ui';
+import { Banner, Button, ProgressBar, Row, Text } from '@/components/ui';
 import type { ListingStatus } from '@/domain/listing';
 
 import type { PhotoBatch } from './usePhotoBatch';

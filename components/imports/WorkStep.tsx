@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { ProgressBar } from '@/components/stock/ProgressBar';
-import { Button, centred, Column, IconCircle, Row, Text } from '@/components/ui';
+import { Button, centred, Column, IconCircle, ProgressBar, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useColours } from '@/hooks/useTheme';
 

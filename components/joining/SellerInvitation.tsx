@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Card, Column, Icon, Text } from '@/components/ui';
+import { Banner, Button, Card, Column, Icon, Points, Text } from '@/components/ui';
 import { GRADIENTS, RADIUS, SPACE } from '@/constants/theme';
 import type { SellerStatus } from '@/domain/member';
 import type { Submission } from '@/domain/verification';
@@ -11,7 +11,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useAccount, useProfile } from '@/hooks/useMe';
 
 import { LatestSubmission } from './LatestSubmission';
-import { Points } from './Points';
 import { ReviewStep } from './ReviewStep';
 import { Step } from './Step';
 

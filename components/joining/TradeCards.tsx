@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormCard } from '@/components/editor/FormCard';
-import { Chip, OptionSheet, Row, Text, type IconName } from '@/components/ui';
+import { Chip, FormCard, OptionSheet, Row, Text, type IconName } from '@/components/ui';
 import { SPECIES, type Species } from '@/domain/vocabulary';
 import { useVocabulary, type Option } from '@/hooks/useVocabulary';
 

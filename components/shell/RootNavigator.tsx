@@ -10,6 +10,8 @@ import { Toaster } from '@/components/ui';
 import { useIsSignedIn } from '@/hooks/useMe';
 import { useColours, useScheme } from '@/hooks/useTheme';
 
+import { hiddenWhenCovered, STACK_OPTIONS } from './screenStacking';
+
 export function RootNavigator() {
   const isDark = useScheme() === 'dark';
   const base = isDark ? DarkTheme : DefaultTheme;
@@ -19,10 +21,14 @@ export function RootNavigator() {
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => (
-          <SessionGuard forGuests={route.name.startsWith('(auth)')}>{children}</SessionGuard>
-        )}
+        screenOptions={STACK_OPTIONS}
+        screenLayout={({ route, children }) =>
+          hiddenWhenCovered({
+            children: (
+              <SessionGuard forGuests={route.name.startsWith('(auth)')}>{children}</SessionGuard>
+            ),
+          })
+        }
       />
       {isSignedIn && <LiveConnection />}
       {isSignedIn && <NoticeListener />}

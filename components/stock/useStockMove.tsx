@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useMoveStockMutation } from '@/api/endpoints/listings';
 import { asFailure } from '@/api/failure';
-import { Sheet, Text } from '@/components/ui';
+import { ProgressBar, Sheet, Text } from '@/components/ui';
 import { IDS_PER_CALL, type MoveOutcome, type MoveTarget } from '@/domain/listing';
 import { toast } from '@/utils/toast';
 
-import { ProgressBar } from './ProgressBar';
 import { UnmovedSheet } from './UnmovedSheet';
 
 /** Publishes, pauses or sells any number of listings. Render `moveSheets` anywhere in the screen. */

@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 
+import { hiddenWhenCovered, STACK_OPTIONS } from '@/components/shell/screenStacking';
+
 export const unstable_settings = { anchor: 'index' };
 
 export default function SellerStack() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={STACK_OPTIONS} screenLayout={hiddenWhenCovered} />;
 }

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePostRequirementMutation } from '@/api/endpoints/finder';
 import { asFailure } from '@/api/failure';
-import { FormScroller } from '@/components/editor/FormScroller';
-import { Banner, Button, Screen, useLeaveGuard } from '@/components/ui';
+import { Banner, Button, FormScroller, Screen, useLeaveGuard } from '@/components/ui';
 import { requirementSchema } from '@/domain/finder/schema';
 import type { RequirementFields } from '@/domain/finder/types';
 import { check } from '@/domain/validation';

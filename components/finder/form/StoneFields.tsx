@@ -2,11 +2,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RangeSlider } from '@/components/discover/filters/RangeSlider';
-import { FieldRow, FormCard } from '@/components/editor/FormCard';
 import { ColourSwatch } from '@/components/stone/ColourSwatch';
 import {
   Chip,
   Column,
+  FieldRow,
+  FormCard,
   MultiOptionField,
   Row,
   SelectField,

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, FormCard } from '@/components/editor/FormCard';
-import { Text, TextField } from '@/components/ui';
+import { FieldRow, FormCard, Text, TextField } from '@/components/ui';
 import type { Form } from '@/hooks/useForm';
 
 import { DeadlineField } from './DeadlineField';

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRespondMutation } from '@/api/endpoints/offers';
-import { FieldRow, FormCard } from '@/components/editor/FormCard';
-import { FormScroller } from '@/components/editor/FormScroller';
 import { CurrencyField } from '@/components/finder/form/MoneyFields';
 import { BudgetBadge } from '@/components/finder/OfferTerms';
 import { RequirementBrief } from '@/components/finder/RequirementCard';
@@ -12,6 +10,9 @@ import {
   Banner,
   Button,
   Card,
+  FieldRow,
+  FormCard,
+  FormScroller,
   goBack,
   Row,
   Screen,

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { useMatchingStonesInfiniteQuery } from '@/api/endpoints/finder';
 import { useStockInfiniteQuery } from '@/api/endpoints/listings';
-import { FormCard } from '@/components/editor/FormCard';
 import { StoneRow } from '@/components/stone/StoneRow';
 import {
   Button,
   Column,
   EmptyState,
+  FormCard,
   Icon,
   PagedList,
   Sheet,

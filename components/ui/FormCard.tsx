@@ -1,10 +1,13 @@
 import { Children, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconCircle, Row, Text, type IconName } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 
+import { Card } from './Card';
 import { FieldPlace } from './FormScroller';
+import { IconCircle, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 interface FormCardProps {
   icon: IconName;

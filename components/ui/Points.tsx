@@ -1,7 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, Row, Text, type IconName } from '@/components/ui';
 import type { ColourName } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
 
 interface PointsProps {
   points: string[];

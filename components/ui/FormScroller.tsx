@@ -10,8 +10,9 @@ import {
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view';
 
-import { centred } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+
+import { centred } from './Layout';
 
 const PlacesContext = createContext(new Map<View, string[]>());
 
