@@ -63,7 +63,10 @@ export function Gallery({ stone, width, height, inset, onZoom }: GalleryProps) {
               renderWindowSize={2}
               scrollEnabled={pictures.length > 1}
               onConfigurePanGesture={onlySideways}
-              onSnapToItem={setShown}
+              // A flick that runs into the last slide never reports a snap.
+              onProgressChange={(progress) =>
+                setShown(Math.min(Math.max(Math.round(progress), 0), pictures.length - 1))
+              }
               style={{ width, height }}
               renderItem={({ item }) =>
                 item === stone.certImageUrl ? (
