@@ -6,7 +6,7 @@ import { createApp, type WebOptions } from './app';
 import { features, listeners, workers } from './features';
 import { migrateDatabase } from './migrate';
 import type { Context, Services } from './platform/context';
-import { openDatabase } from './platform/database';
+import { openDatabase, SERVER_SESSION } from './platform/database';
 import { openJobs } from './platform/jobs';
 import type { Settings } from './platform/settings';
 import { SetupError } from './platform/setupError';
@@ -15,8 +15,6 @@ import { SocketHub } from './platform/socketHub';
 
 const SERVICE_RESTART = 1012;
 const SHUTDOWN_GRACE_MS = 10_000;
-// A query that was planned badly must not keep its connection for good.
-const STATEMENT_TIMEOUT_MS = 110_000;
 const IDLE_SWEEP_MS = 100;
 // Longer than the 60 s for which proxies commonly keep an idle connection.
 const KEEP_ALIVE_MS = 65_000;
@@ -57,11 +55,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { settings, log } = services;
   await migrateDatabase(settings.databaseUrl);
-  const database = openDatabase(
-    settings.databaseUrl,
-    settings.databasePoolSize,
-    STATEMENT_TIMEOUT_MS,
-  );
+  const database = openDatabase(settings.databaseUrl, settings.databasePoolSize, SERVER_SESSION);
   const jobs = await openJobs(database.db, log, workers);
   const ctx: Context = { ...services, db: database.db, jobs: jobs.sink, sockets: new SocketHub() };
 

@@ -1,6 +1,6 @@
 import { workers } from '@/server/features';
 import type { Context, Services } from '@/server/platform/context';
-import { openDatabase } from '@/server/platform/database';
+import { openDatabase, SERVER_SESSION } from '@/server/platform/database';
 import { SocketHub } from '@/server/platform/socketHub';
 
 import { withFastCommits } from '../localSettings';
@@ -18,7 +18,11 @@ export async function withTimeline(
   services: Services,
   work: (timeline: Timeline) => Promise<void>,
 ): Promise<void> {
-  const { db, close } = openDatabase(withFastCommits(services.settings.databaseUrl), 4);
+  const { db, close } = openDatabase(
+    withFastCommits(services.settings.databaseUrl),
+    4,
+    SERVER_SESSION,
+  );
   const start = services.now().getTime();
   const queued: (() => Promise<void> | undefined)[] = [];
 

@@ -14,11 +14,17 @@ const ignoreEvent = () => {};
 const wrap = (client: pg.Pool | pg.PoolClient): Database =>
   drizzle(client, { casing: 'snake_case' });
 
-export function openDatabase(connectionString: string, max: number, statementTimeoutMs?: number) {
+/**
+ * By default PostgreSQL prices an index as if it were on a spinning disk, stops to compile any
+ * query that it takes for a long one, and lets a badly planned one keep its connection for good.
+ */
+export const SERVER_SESSION = `set random_page_cost = 1.1; set jit = off; set statement_timeout = '110s'`;
+
+export function openDatabase(connectionString: string, max: number, sessionSetUp?: string) {
   const pool = new pg.Pool({
     connectionString,
     max,
-    statement_timeout: statementTimeoutMs,
+    onConnect: (client) => sessionSetUp && client.query(sessionSetUp),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
   });

@@ -5,7 +5,6 @@ import { CARAT_BANDS, SHAPES, SPECIES } from '@/domain/vocabulary';
 import { requirements } from '@/server/features/finder/tables';
 import { onSale } from '@/server/features/listings/reading';
 import { listings } from '@/server/features/listings/tables';
-import { favouringIndexes } from '@/server/features/search/planner';
 import type { Context } from '@/server/platform/context';
 
 import { bandIndexOf } from './bands';
@@ -24,13 +23,11 @@ async function tallyRequirements(ctx: Context, which: SQL | undefined) {
     fromBand: bandIndexOf(requirements.caratMin),
     toBand: bandIndexOf(requirements.caratMax),
   };
-  const rows = await favouringIndexes(ctx, ({ db }) =>
-    db
-      .select({ ...kind, count: count() })
-      .from(requirements)
-      .where(which)
-      .groupBy(...Object.values(kind)),
-  );
+  const rows = await ctx.db
+    .select({ ...kind, count: count() })
+    .from(requirements)
+    .where(which)
+    .groupBy(...Object.values(kind));
   return rows.map((row) => ({ ...row, bands: BANDS.slice(row.fromBand, row.toBand + 1) }));
 }
 

@@ -31,7 +31,6 @@ import { listings } from '@/server/features/listings/tables';
 import { isInStock } from '@/server/features/matching/rule';
 import { profiles } from '@/server/features/members/tables';
 import { responses } from '@/server/features/offers/tables';
-import { favouringIndexes } from '@/server/features/search/planner';
 import type { Context } from '@/server/platform/context';
 import { newestFirst } from '@/server/platform/paging';
 import { found, parse } from '@/server/platform/refusal';
@@ -75,12 +74,10 @@ export function isWanted(ctx: Context, seller: Seller, query: WantedQuery): SQL 
 
 export async function readAwaitingOffers(ctx: Context, seller: Seller): Promise<AwaitingOffers> {
   return found(
-    await favouringIndexes(ctx, ({ db }) =>
-      db
-        .select({ count: count(), firstDeadline: min(requirements.deadline) })
-        .from(requirements)
-        .where(isWanted(ctx, seller, { only: 'awaiting' })),
-    ),
+    await ctx.db
+      .select({ count: count(), firstDeadline: min(requirements.deadline) })
+      .from(requirements)
+      .where(isWanted(ctx, seller, { only: 'awaiting' })),
   );
 }
 
@@ -92,13 +89,11 @@ export async function listWanted(
   const wanted = isWanted(ctx, seller, parse(wantedSchema, query));
   const page = newestFirst(query, requirements.createdAt, requirements.id);
   const [rows, total] = await Promise.all([
-    favouringIndexes(ctx, (tx) =>
-      selectRequirements(tx)
-        .where(and(wanted, page.where))
-        .orderBy(...page.orderBy)
-        .limit(page.fetch),
-    ),
-    favouringIndexes(ctx, ({ db }) => db.$count(requirements, wanted)),
+    selectRequirements(ctx)
+      .where(and(wanted, page.where))
+      .orderBy(...page.orderBy)
+      .limit(page.fetch),
+    ctx.db.$count(requirements, wanted),
   ]);
   return {
     ...page.toPage(

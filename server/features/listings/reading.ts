@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, notInArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import { fieldsOf, type Listing } from '@/domain/listing';
 import type { Company } from '@/domain/member';
@@ -6,23 +6,34 @@ import { pricePerCarat } from '@/domain/money';
 import { companyColumns } from '@/server/features/members/present';
 import { profiles, subscriptions } from '@/server/features/members/tables';
 import type { Context } from '@/server/platform/context';
+import { prepared } from '@/server/platform/prepared';
 
 import { listings, type ListingRow } from './tables';
 
+/** A prepared query is built once, and is told the time whenever it runs. */
+type Reader = Pick<Context, 'db'> & { now(): Date | Placeholder };
+const atAnyTime = (db: Context['db']): Reader => ({ db, now: () => sql.placeholder('now') });
+
 /** Sellers whose plan ran out so lately that the job has not paused their stock. Usually none. */
-export function justLapsedSellers(ctx: Context) {
+function justLapsedSellers(ctx: Reader) {
   return ctx.db
     .select({ id: subscriptions.profileId })
     .from(subscriptions)
     .where(and(sql`${subscriptions.active}`, lte(subscriptions.expiresAt, ctx.now())));
 }
 
+const justLapsed = prepared((db) => justLapsedSellers(atAnyTime(db)).prepare('just_lapsed'));
+
+export async function justLapsedSellerIds(ctx: Context): Promise<string[]> {
+  return (await justLapsed(ctx).execute({ now: ctx.now() })).map(({ id }) => id);
+}
+
 /** The listings that buyers can see now. */
-export function onSale(ctx: Context): SQL<boolean> {
+export function onSale(ctx: Reader): SQL<boolean> {
   return sql`(${listings.status} = 'active' and ${notInArray(listings.sellerId, justLapsedSellers(ctx))})`;
 }
 
-export function selectListings(ctx: Context) {
+export function selectListings(ctx: Reader) {
   return ctx.db
     .select({ row: listings, seller: companyColumns, isOnSale: onSale(ctx) })
     .from(listings)
@@ -51,12 +62,18 @@ export function presentListing(
   };
 }
 
+const byIds = prepared((db) =>
+  selectListings(atAnyTime(db))
+    .where(sql`${listings.id} = any(${sql.placeholder('ids')})`)
+    .prepare('listings_by_ids'),
+);
+
 /** Listings by id, whatever their status. The caller has decided that the viewer may see them. */
 export async function listingsById(
   ctx: Context,
   ids: string[],
   viewerId: string,
 ): Promise<Map<string, Listing>> {
-  const rows = ids.length > 0 ? await selectListings(ctx).where(inArray(listings.id, ids)) : [];
+  const rows = ids.length > 0 ? await byIds(ctx).execute({ ids, now: ctx.now() }) : [];
   return new Map(rows.map((found) => [found.row.id, presentListing(found, viewerId)]));
 }

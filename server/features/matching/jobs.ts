@@ -9,8 +9,8 @@ import { listings } from '@/server/features/listings/tables';
 import { listingsOffered } from '@/server/features/listings/writing';
 import { profiles, subscriptions } from '@/server/features/members/tables';
 import { notifyOnce } from '@/server/features/notifications/notify';
-import { favouringIndexes } from '@/server/features/search/planner';
 import type { Context } from '@/server/platform/context';
+import { transaction } from '@/server/platform/database';
 import { defineQueue } from '@/server/platform/jobs';
 
 import { isMatch, suits } from './rule';
@@ -81,17 +81,17 @@ async function logMatches(ctx: Context, newcomer: Newcomer): Promise<void> {
 
 export const matchingWorkers = [
   requirementPosted.worker((ctx, { requirementId }) =>
-    favouringIndexes(ctx, async (tx) => {
+    transaction(ctx, async (tx) => {
       await tellStockists(tx, { requirementId });
       await tellSpecialists(tx, requirementId);
     }),
   ),
   listingsOffered.worker((ctx, { listingIds }) =>
-    favouringIndexes(ctx, async (tx) => {
+    transaction(ctx, async (tx) => {
       await tellStockists(tx, { listingIds: listingIds.slice(0, LISTINGS_PER_JOB) });
       const rest = listingIds.slice(LISTINGS_PER_JOB);
       if (rest.length > 0) await listingsOffered.add(tx, { listingIds: rest });
     }),
   ),
-  matchesToLog.worker((ctx, newcomer) => favouringIndexes(ctx, (tx) => logMatches(tx, newcomer))),
+  matchesToLog.worker(logMatches),
 ];

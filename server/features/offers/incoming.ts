@@ -13,7 +13,6 @@ import { fromOwnMatches, isInStock } from '@/server/features/matching/rule';
 import { coverPhoto, PREVIEW_PHOTOS } from '@/server/features/matching/stones';
 import { profiles } from '@/server/features/members/tables';
 import { notices } from '@/server/features/notifications/tables';
-import { favouringIndexes } from '@/server/features/search/planner';
 import type { Context } from '@/server/platform/context';
 import { newestFirst } from '@/server/platform/paging';
 import { found, parse } from '@/server/platform/refusal';
@@ -99,11 +98,9 @@ export async function listIncoming(
         ];
 
   const page = newestFirst(query, since, requirements.id);
-  const rows = await favouringIndexes(ctx, (tx) =>
-    selectForSeller(tx, seller.id, and(which, page.where))
-      .orderBy(...page.orderBy)
-      .limit(page.fetch),
-  );
+  const rows = await selectForSeller(ctx, seller.id, and(which, page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.fetch);
   const { items, nextCursor } = page.toPage(
     rows,
     ({ row, answeredAt }) => [(view === 'answered' && answeredAt) || row.createdAt, row.id],

@@ -23,7 +23,7 @@ import {
   type ListFilter,
 } from '@/domain/search/filters';
 import { COUNTRIES_WITHIN, LABS } from '@/domain/vocabulary';
-import { justLapsedSellers } from '@/server/features/listings/reading';
+import { justLapsedSellerIds } from '@/server/features/listings/reading';
 import { listings } from '@/server/features/listings/tables';
 import { codeOf, TRAITS } from '@/server/features/listings/traits';
 import type { Context } from '@/server/platform/context';
@@ -131,7 +131,7 @@ export interface Scope {
 
 export async function scopeOf(ctx: Context, filters: Filters, among = byColumn): Promise<Scope> {
   // Read first and not as a subquery, which would cost every row a look-up in an empty list.
-  const lapsed = (await justLapsedSellers(ctx)).map(({ id }) => id);
+  const lapsed = await justLapsedSellerIds(ctx);
   const conditions = {
     ...conditionsOf({ ...filters, labGrown: filters.labGrown ?? false }, among),
     text: await activeHoldingWords(ctx, filters.text),

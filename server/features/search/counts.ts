@@ -10,8 +10,8 @@ import { TRAITS, type Trait } from '@/server/features/listings/traits';
 import type { Context } from '@/server/platform/context';
 
 import { byTraits, scopeOf, type Scope } from './conditions';
-import { tally } from './planner';
 import { soleFailure } from './soleFailure';
+import { tally } from './tally';
 
 /** The slow counts are the broadest, which everybody shares and nobody checks to the stone. */
 const CACHED_ABOVE = 20_000;

@@ -12,7 +12,6 @@ import { parse } from '@/server/platform/refusal';
 
 import { scopeOf, type Scope } from './conditions';
 import { stretchesOf, type Stretch } from './ordering';
-import { favouringIndexes } from './planner';
 
 const positionSchema = object({
   order: string().required(),
@@ -78,14 +77,12 @@ export async function searchPage(
   const scope = await scopeOf(ctx, filters);
 
   const found: { id: string; values: string[]; stretch: number }[] = [];
-  await favouringIndexes(ctx, async (tx) => {
-    for (const [index, stretch] of stretches.entries()) {
-      if (index < (after?.stretch ?? 0) || found.length > limit) continue;
-      const from = index === after?.stretch ? after.values : undefined;
-      const { rows } = await readStretch(tx, scope, stretch, limit + 1 - found.length, from);
-      found.push(...rows.map((row) => ({ ...row, stretch: index })));
-    }
-  });
+  for (const [index, stretch] of stretches.entries()) {
+    if (index < (after?.stretch ?? 0) || found.length > limit) continue;
+    const from = index === after?.stretch ? after.values : undefined;
+    const { rows } = await readStretch(ctx, scope, stretch, limit + 1 - found.length, from);
+    found.push(...rows.map((row) => ({ ...row, stretch: index })));
+  }
 
   const { items: ids, nextCursor } = toPage(
     found,

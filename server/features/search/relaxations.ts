@@ -7,8 +7,8 @@ import { listings } from '@/server/features/listings/tables';
 import type { Context } from '@/server/platform/context';
 
 import { byTraits, scopeOf, type Scope } from './conditions';
-import { tally } from './planner';
 import { soleFailure } from './soleFailure';
+import { tally } from './tally';
 
 const MOST_OFFERED = 2;
 
