@@ -1,0 +1,84 @@
+import { PASSWORD } from '@/test/support/members';
+import { setScene } from '@/test/support/scene';
+
+import { expect, expectAccessible, shown, test } from './support/fixtures';
+
+const MARKUP = '<img src=x onerror="console.error(1)">';
+
+// prettier-ignore
+const toursOf = ({ listing, requirement, thread, seller }) => ({
+  guest: ['/welcome', '/sign-up', '/code', '/reset'],
+  newcomer: ['/onboarding'],
+  pending: ['/verification'],
+  unpaid: ['/paywall'],
+  reviewer: ['/review'],
+  buyer: [
+    '/discover', `/stone/${listing.id}`, `/company/${seller.id}`, '/compare', '/shortlist', '/finder',
+    '/finder/new', `/finder/${requirement.id}`, '/messages', `/chat/${thread.id}`, '/notices',
+    '/seller', '/seller/apply', '/account', '/account/profile', '/account/company',
+    '/account/password', '/account/phone', '/account/subscription', '/account/notifications',
+    '/account/blocked', '/account/delete',
+  ],
+  seller: [
+    '/seller', '/seller/stock', `/seller/edit/${listing.id}`, '/seller/import', '/seller/photos',
+    '/seller/incoming', `/seller/incoming/${requirement.id}`, `/seller/respond/${requirement.id}`,
+    '/seller/analytics', '/seller/analytics?tab=listings', '/seller/analytics?tab=demand',
+    `/seller/analytics/${listing.id}`, '/seller/analytics/requirements', '/account/trade',
+  ],
+});
+
+// The journeys cover a phone's width in light and English.
+test('every screen is accessible in a wide window, dark and in French', async ({
+  market,
+  openAs,
+}) => {
+  test.slow();
+  const { callers, records } = await setScene(market);
+  const options = { viewport: { width: 1280, height: 800 }, colorScheme: 'dark', locale: 'fr-FR' };
+  for (const [kind, screens] of Object.entries(toursOf(records))) {
+    const page = await openAs(callers[kind], 'about:blank', options);
+    for (const screen of screens) {
+      await test.step(`${screen} as ${kind}`, async () => {
+        await page.goto(screen);
+        await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
+        await expect(page.getByRole('progressbar', { name: 'Chargement' })).toHaveCount(0);
+        await expectAccessible(page);
+      });
+    }
+    await page.close();
+  }
+});
+
+test('by keyboard alone, a buyer writes about a stone whose seller’s text is markup', async ({
+  market,
+  openAs,
+}) => {
+  const seller = await market.seller({ companyName: MARKUP });
+  await seller.publish({ species: 'ruby', colour: 'red', treatmentNote: MARKUP });
+  const buyer = await market.buyer();
+  const page = await openAs(null);
+
+  async function tabTo(control) {
+    await control.waitFor();
+    for (let presses = 0; presses < 60; presses++) {
+      if (await control.evaluate((element) => element === document.activeElement)) break;
+      await page.keyboard.press('Tab');
+    }
+    await expect(control).toBeFocused();
+  }
+
+  for (const [control, keys] of [
+    [page.getByLabel('Work email'), buyer.email],
+    [page.getByLabel('Password', { exact: true }), `${PASSWORD}\n`],
+    [page.getByLabel('Search stones'), 'ruby\n'],
+    [page.getByRole('link', { name: '2.00 ct Ruby' }), '\n'],
+    [page.getByRole('button', { name: 'Message seller' }), '\n'],
+    [page.getByRole('textbox', { name: 'Message' }), '<b>Best price?</b>\n'],
+  ]) {
+    await tabTo(control);
+    await page.keyboard.type(keys);
+  }
+  await expect(shown(page, MARKUP).first()).toBeVisible();
+  await expect(shown(page, '<b>Best price?</b>')).toBeVisible();
+  await expect.poll(async () => (await seller.get('/threads/unread')).count).toBe(1);
+});
