@@ -15,9 +15,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** Anything that can be pressed. It is a button unless given another role. */
 export function Touchable({ style, role = 'button', disabled, onPress, ...props }: TouchableProps) {
-  // react-native-web answers the space bar on buttons only.
-  function pressOnSpace(event: KeyboardEvent) {
-    if (event.key !== ' ' || role === 'button' || role === 'link' || disabled) return;
+  // react-native-web answers the space bar on buttons only, and leaves Enter on a link to an <a>.
+  function pressByKey(event: KeyboardEvent) {
+    if (role === 'button' || disabled || event.key !== (role === 'link' ? 'Enter' : ' ')) return;
     event.preventDefault();
     onPress?.();
   }
@@ -28,7 +28,7 @@ export function Touchable({ style, role = 'button', disabled, onPress, ...props 
       disabled={disabled}
       onPress={onPress && (() => onPress())}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...(Platform.OS === 'web' && { onKeyDown: pressOnSpace })}
+      {...(Platform.OS === 'web' && { onKeyDown: pressByKey })}
       {...props}
     />
   );
