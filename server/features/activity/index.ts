@@ -1,10 +1,7 @@
-import { and, eq, or } from 'drizzle-orm';
-
 import { keyOf, object, uuid } from '@/domain/validation';
-import { onSale } from '@/server/features/listings/reading';
-import { listings } from '@/server/features/listings/tables';
+import { readListing } from '@/server/features/listings/reading';
 import type { Feature } from '@/server/platform/feature';
-import { found, parse } from '@/server/platform/refusal';
+import { parse } from '@/server/platform/refusal';
 import { route } from '@/server/platform/route';
 
 import { recordEvent } from './recording';
@@ -16,13 +13,7 @@ export const activity: Feature = {
   routes: [
     route('POST', '/events', 'member', async ({ ctx, caller, body }) => {
       const { listingId } = parse(viewSchema, body);
-      const visible = or(onSale(ctx), eq(listings.sellerId, caller.id));
-      const { sellerId } = found(
-        await ctx.db
-          .select({ sellerId: listings.sellerId })
-          .from(listings)
-          .where(and(eq(listings.id, listingId), visible)),
-      );
+      const { sellerId } = await readListing(ctx, caller.id, listingId);
       await recordEvent(ctx, caller.profile, { type: 'view', listingId, sellerId });
     }),
   ],

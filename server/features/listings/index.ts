@@ -1,4 +1,4 @@
-import { and, eq, ne, or } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import { selectionSchema, stockMoveSchema, type Listing } from '@/domain/listing';
 import type { Page } from '@/domain/wire';
@@ -9,19 +9,11 @@ import { route } from '@/server/platform/route';
 
 import { deleteDraft, deleteDrafts } from './deleting';
 import { moveStock } from './moving';
-import { onSale, presentListing, selectListings } from './reading';
+import { readListing } from './reading';
 import { readSellerCompany } from './sellerCompany';
 import { similarStones } from './similar';
 import { listings } from './tables';
 import { changeListing, saveListing } from './writing';
-
-async function readListing(ctx: Context, viewerId: string, id: string): Promise<Listing> {
-  const visible = or(onSale(ctx), eq(listings.sellerId, viewerId));
-  return presentListing(
-    found(await selectListings(ctx).where(and(eq(listings.id, id), visible))),
-    viewerId,
-  );
-}
 
 /** A stone that has left the market still leads to others like it. */
 async function readSimilar(ctx: Context, viewerId: string, id: string): Promise<Page<Listing>> {

@@ -3,7 +3,7 @@ import { and, asc, between, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Listing } from '@/domain/listing';
 import type { Context } from '@/server/platform/context';
 
-import { onSale, presentListing, selectListings } from './reading';
+import { listingsOnSale } from './reading';
 import { listings, type ListingRow } from './tables';
 
 const SHOWN = 8;
@@ -34,7 +34,7 @@ export async function similarStones(
       .from(listings)
       .where(
         and(
-          onSale(ctx),
+          sql`${listings.status} = 'active'`,
           eq(listings.species, species),
           eq(listings.colour, colour),
           eq(listings.labGrown, stone.labGrown),
@@ -55,9 +55,15 @@ export async function similarStones(
   const weightGap = sql`abs(ln(${listings.carat}::float / ${carat})) / ${Math.log(WEIGHT_RATIO)}`;
   const likeness = sql`${sql.join(shared, sql` + `)} - ${weightGap} * ${POINTS_LOST_AT_WEIGHT_RATIO}`;
 
-  const rows = await selectListings(ctx)
+  const likest = await ctx.db
+    .select({ id: listings.id })
+    .from(listings)
     .where(inArray(listings.id, candidates))
     .orderBy(desc(likeness), listings.id)
     .limit(SHOWN);
-  return rows.map((found) => presentListing(found, viewerId));
+  return listingsOnSale(
+    ctx,
+    likest.map(({ id }) => id),
+    viewerId,
+  );
 }

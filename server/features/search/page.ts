@@ -4,7 +4,7 @@ import { DEFAULT_CURRENCY, hasPriceRange, type Filters } from '@/domain/search/f
 import { sortSchema } from '@/domain/search/savedSearch';
 import type { SearchPage } from '@/domain/search/types';
 import { array, number, object, string } from '@/domain/validation';
-import { listingsById } from '@/server/features/listings/reading';
+import { listingsOnSale } from '@/server/features/listings/reading';
 import { listings } from '@/server/features/listings/tables';
 import type { Context } from '@/server/platform/context';
 import { readPage, toPage } from '@/server/platform/paging';
@@ -90,7 +90,5 @@ export async function searchPage(
     ({ stretch, values }) => ({ order, stretch, values }),
     ({ id }) => id,
   );
-  const stones = await listingsById(ctx, ids, viewerId);
-  const items = ids.flatMap((id) => stones.get(id) ?? []).filter((one) => one.status === 'active');
-  return { items, nextCursor, filters };
+  return { items: await listingsOnSale(ctx, ids, viewerId), nextCursor, filters };
 }
