@@ -1,11 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { WebSocket } from 'ws';
 
 import { createWebSocketClient } from '@/api/webSocketClient';
 import { inTenDays, WANTED } from '@/test/support/scene';
-import { openSocket } from '@/test/support/socketClient';
+import { openSocket, QuietSocket } from '@/test/support/socketClient';
 
 import { databaseProxy } from './support/databaseProxy';
 import { newDeployment } from './support/deployment';
@@ -27,7 +26,7 @@ async function tradeThrough(deployment, server, mishap) {
     return answer;
   }
 
-  const [socket, frames] = [createWebSocketClient(server.url, { Socket: WebSocket }), []];
+  const [socket, frames] = [createWebSocketClient(server.url, { Socket: QuietSocket }), []];
   socket.subscribe((frame) => frames.push(frame));
   socket.open(seller.token);
   onTestFinished(() => socket.close());

@@ -2,9 +2,17 @@ import { once } from 'node:events';
 
 import WebSocket from 'ws';
 
+/** As in a browser, a failure only closes it. Left to itself, ws would throw an unheard error. */
+export class QuietSocket extends WebSocket {
+  constructor(address) {
+    super(address);
+    this.on('error', () => {});
+  }
+}
+
 /** A bare socket that keeps what it hears. With a member, it has signed in as them. */
 export async function openSocket(url, member = undefined) {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`);
+  const socket = new QuietSocket(`${url.replace('http', 'ws')}/ws`);
   const unheard = [];
   const closed = new Promise((resolve) => socket.once('close', resolve));
   socket.on('message', (data) => unheard.push(JSON.parse(String(data))));
