@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import {
   Carousel,
   type CarouselPanGesture,
@@ -41,10 +42,18 @@ export function Gallery({ stone, width, height, inset, onZoom }: GalleryProps) {
   const [shown, setShown] = useState(0);
   const pictures = picturesOf(stone);
   const frame = [{ width, height }, styles.frame, inset && styles.rounded];
+  // A gesture takes new callbacks a frame late, so the tap cannot rely on `shown`.
+  const inView = useSharedValue(0);
   const tap = Gesture.Tap()
     .maxDistance(DRAG_SLOP)
     .runOnJS(true)
-    .onStart(() => onZoom(shown));
+    .onStart(() => onZoom(inView.get()));
+
+  function follow(progress: number) {
+    const index = Math.min(Math.max(Math.round(progress), 0), pictures.length - 1);
+    inView.set(index);
+    setShown(index);
+  }
 
   // In a browser, Carousel 5.2 does not leave its first slide when the move is animated.
   const show = (index: number) => carousel.current?.scrollTo({ index, animated: false });
@@ -64,9 +73,7 @@ export function Gallery({ stone, width, height, inset, onZoom }: GalleryProps) {
               scrollEnabled={pictures.length > 1}
               onConfigurePanGesture={onlySideways}
               // A flick that runs into the last slide never reports a snap.
-              onProgressChange={(progress) =>
-                setShown(Math.min(Math.max(Math.round(progress), 0), pictures.length - 1))
-              }
+              onProgressChange={follow}
               style={{ width, height }}
               renderItem={({ item }) =>
                 item === stone.certImageUrl ? (

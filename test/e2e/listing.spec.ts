@@ -89,7 +89,7 @@ test('a seller signs in, uploads a photo file and publishes, and a buyer filters
   await expect(buying.getByRole('heading', { name: '3.04 ct Spinel' })).toBeVisible();
   await expect(shown(buying, 'total · $6,000 per carat')).toBeVisible();
   await press(buying, 'View the certificate');
-  const certificate = buying.getByRole('dialog').getByRole('img');
+  const certificate = buying.getByRole('dialog').locator('img');
   await expect.poll(() => certificate.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });
 

@@ -41,11 +41,12 @@ test('a buyer inspects a stone, and finds it gone once its seller sells it', asy
   await page.mouse.move(40, 180, { steps: 6 });
   await page.mouse.up();
   await expect(page.getByRole('radio', { name: 'Photo 2' })).toBeChecked();
+  await expect(page.locator(`img[src$="${photos[1]}?size=full"]`)).toBeInViewport({ ratio: 1 });
   await page.mouse.click(195, 180);
   const viewer = page.getByRole('dialog');
   await expect(viewer).toContainText('2 of 2');
   await press(viewer, 'Zoom in');
-  await expect.poll(async () => (await viewer.getByRole('img').boundingBox()).width).toBe(780);
+  await expect.poll(async () => (await viewer.locator('img').boundingBox()).width).toBe(780);
   await expectAccessible(page);
   await page.keyboard.press('Escape');
 
