@@ -49,9 +49,14 @@ export const listingsApi = api.injectEndpoints({
       query: (id) => ({ path: pathOf(id) }),
       providesTags: ['Listing'],
     }),
-    /** Never served from the cache, or a save could put back what was changed elsewhere. */
+    /** Never served from the cache: a form starts from what is stored now. */
     listingToEdit: build.query<Listing, { id: string; openedAt: number }>({
       query: ({ id }) => ({ path: pathOf(id) }),
+      keepUnusedDataFor: 0,
+    }),
+    /** As it stood when the form was opened, at the given time. */
+    latestListing: build.query<Page<Listing>, number>({
+      query: () => ({ path: '/listings/mine', params: { limit: 1 } }),
       keepUnusedDataFor: 0,
     }),
     similarStones: build.query<Page<Listing>, string>({
@@ -131,6 +136,7 @@ const stockChangesApi = listingsApi.injectEndpoints({
 export const {
   useListingQuery,
   useListingToEditQuery,
+  useLatestListingQuery,
   useSimilarStonesQuery,
   useSellerCompanyQuery,
   useStockInfiniteQuery,

@@ -3,7 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useListingToEditQuery } from '@/api/endpoints/listings';
+import { useLatestListingQuery, useListingToEditQuery } from '@/api/endpoints/listings';
 import { QueryView, Screen } from '@/components/ui';
 import { BLANK_LISTING, fieldsOf } from '@/domain/listing';
 import { useProfile } from '@/hooks/useMe';
@@ -23,11 +23,18 @@ export function EditorScreen() {
   const query = useListingToEditQuery(sourceId ? { id: sourceId, openedAt } : skipToken, {
     refetchOnReconnect: false,
   });
+  // A seller's next stone is likely to be priced and kept as their last one was.
+  const latest = useLatestListingQuery(sourceId ? skipToken : openedAt, {
+    refetchOnReconnect: false,
+  });
   const source = query.currentData;
   const title = t(isNew ? 'stock.add.one' : 'stock.editor.title');
 
-  if (!sourceId)
-    return <ListingEditor title={title} start={{ ...BLANK_LISTING, market: profile.country }} />;
+  if (!sourceId && !latest.isLoading) {
+    const { currency, market } = latest.data?.items[0] ?? BLANK_LISTING;
+    const start = { ...BLANK_LISTING, currency, market: market ?? profile.country };
+    return <ListingEditor title={title} start={start} />;
+  }
   if (!source) {
     return (
       <Screen title={title} back="/seller/stock">

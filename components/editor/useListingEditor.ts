@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -9,6 +9,7 @@ import { goBack, useLeaveGuard } from '@/components/ui';
 import {
   draftSchema,
   faultyFields,
+  fieldsOf,
   LISTING_FIELDS,
   publishSchema,
   type Listing,
@@ -37,6 +38,8 @@ export function useListingEditor(start: ListingFields, listing?: Listing) {
   const [storedValues, setStoredValues] = useState(() => toValues(start, format));
   const [busy, setBusy] = useState<Action>();
   const [attempts, setAttempts] = useState(0);
+  // A ref, since Publish saves twice in one press.
+  const basedOn = useRef(listing && start);
   const isDraft = !listing || listing.status === 'draft';
 
   const form = useForm({
@@ -66,7 +69,11 @@ export function useListingEditor(start: ListingFields, listing?: Listing) {
   }
 
   async function store(changes: ListingChanges) {
-    setStatus((await saveListing({ id, changes }).unwrap()).status);
+    const overrule = form.failure?.code === 'changed_elsewhere';
+    const edit = { ...changes, basedOn: basedOn.current, overrule };
+    const saved = await saveListing({ id, changes: edit }).unwrap();
+    basedOn.current = fieldsOf({ ...(basedOn.current ?? saved), ...changes });
+    setStatus(saved.status);
   }
 
   /** Stores all that a draft can hold, and says whether that was everything. */

@@ -1,5 +1,6 @@
 export * from './comparison';
 export * from './lifecycle';
+export * from './merging';
 export * from './reportCheck';
 export * from './schema';
 export * from './stock';

@@ -51,7 +51,13 @@ export interface Listing extends ListingFields {
   updatedAt: Instant;
 }
 
-export type ListingChanges = Partial<ListingFields> & { status?: ListingStatus };
+export interface ListingChanges extends Partial<ListingFields> {
+  status?: ListingStatus;
+  /** The listing as the form found it, so that what was changed elsewhere since is kept. */
+  basedOn?: ListingFields;
+  /** Where both changed the same thing, this edit stands. */
+  overrule?: boolean;
+}
 
 /** An approved seller, as the page of their stones introduces them. */
 export interface SellerCompany extends Company {

@@ -93,6 +93,25 @@ test('a seller signs in, uploads a photo file and publishes, and a buyer filters
   await expect.poll(() => certificate.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });
 
+test('an edit keeps what changed elsewhere, and asks before replacing it', async ({
+  market,
+  openAs,
+}) => {
+  const seller = await market.seller();
+  const path = `/listings/${(await seller.publish({ currency: 'EUR' })).id}`;
+  const page = await openAs(seller, path.replace('listings', 'seller/edit'));
+  await field(page, 'Total price').fill('5200');
+  await seller.patch(path, { price: 6000, shape: 'pear' });
+  await press(page, 'Save changes');
+  await expect(shown(page, 'This was changed elsewhere')).toBeInViewport();
+  await press(page, 'Save changes');
+  await expect(shown(page, 'Changes saved')).toBeVisible();
+  expect(await seller.get(path)).toMatchObject({ price: 5200, shape: 'pear' });
+
+  await page.goto('/seller/edit/new');
+  await expect(field(page, 'Currency')).toHaveValue('EUR');
+});
+
 test('a dealer moves more stones than one page or one call holds', async ({ market, openAs }) => {
   const seller = await market.seller();
   await copyListing(market, (await seller.publish({ status: 'draft' })).id, 1000);

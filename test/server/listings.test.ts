@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
 
+import { fieldsOf } from '@/domain/listing';
 import { pauseStock, restoreStock } from '@/server/features/listings/wholeStock';
 import { freshMarketplace } from '@/test/support/freshMarketplace';
 import { STONE } from '@/test/support/members';
@@ -11,6 +12,43 @@ const market = freshMarketplace();
 const newPath = () => `/listings/${randomUUID()}`;
 const pathOf = ({ id }) => `/listings/${id}`;
 const faultsOf = ({ body }) => Object.keys(body.fields ?? {}).sort();
+
+describe('two forms open on one listing', () => {
+  async function openTwice() {
+    const seller = await market.seller();
+    const listing = await seller.publish();
+    const basedOn = fieldsOf(listing);
+    const save = (edit) => seller.send('POST', pathOf(listing), { ...basedOn, ...edit, basedOn });
+    return { save, stored: () => seller.get(pathOf(listing)) };
+  }
+
+  test('keep each other’s changes, and a repeat changes nothing', async () => {
+    const { save, stored } = await openTwice();
+    await Promise.all([save({ price: 6000 }), save({ stockNumber: ' A-1 ' })]);
+    expect((await save({ stockNumber: ' A-1 ' })).status).toBe(200);
+    expect(await stored()).toMatchObject({ price: 6000, stockNumber: 'A-1' });
+  });
+
+  test('are asked before one replaces the other, and a price keeps its currency', async () => {
+    const { save, stored } = await openTwice();
+    await save({ price: 750_000, currency: 'JPY', shape: 'pear' });
+    const refused = await save({ price: 5200, clarity: 'included' });
+    expect(refused).toMatchObject({ status: 409, body: { code: 'changed_elsewhere' } });
+    expect(faultsOf(refused)).toEqual(['price']);
+    expect(await stored()).toMatchObject({ price: 750_000, clarity: 'eye_clean' });
+    await save({ price: 5200, overrule: true });
+    expect(await stored()).toMatchObject({ price: 5200, currency: 'USD', shape: 'pear' });
+  });
+
+  test('bring back whole a draft that one of them deleted', async () => {
+    const seller = await market.seller();
+    const draft = await seller.post(newPath(), STONE);
+    await seller.delete(pathOf(draft));
+    const basedOn = fieldsOf(draft);
+    const again = await seller.post(pathOf(draft), { ...basedOn, carat: 3, basedOn });
+    expect(again).toMatchObject({ ...STONE, carat: 3 });
+  });
+});
 
 describe('drafts', () => {
   test('may be empty or incomplete, and claim no treatment', async () => {

@@ -5,13 +5,16 @@ import {
   draftSchema,
   fieldsOf,
   LISTING_STATUSES,
+  mergeEdit,
   publishSchema,
+  type ListingFields,
+  type ListingStatus,
 } from '@/domain/listing';
-import { keyOf, object, problem } from '@/domain/validation';
+import { boolean, keyOf, object, problem } from '@/domain/validation';
 import type { Context } from '@/server/platform/context';
 import { brokenConstraint, transaction } from '@/server/platform/database';
 import { defineQueue } from '@/server/platform/jobs';
-import { found, invalid, parse } from '@/server/platform/refusal';
+import { found, invalid, parse, Refusal } from '@/server/platform/refusal';
 
 import { updateAttachments } from './attachments';
 import { columnsAfterMove, refusalOfMove } from './lifecycle';
@@ -21,6 +24,7 @@ import { listings, type ListingRow } from './tables';
 export const listingsOffered = defineQueue<{ listingIds: string[] }>('listings-offered');
 
 const statusSchema = object({ status: keyOf(LISTING_STATUSES) });
+const basisSchema = object({ basedOn: draftSchema.default(undefined), overrule: boolean() });
 
 /** Always in one order, so that two overlapping selections cannot deadlock. */
 export function lockOwnListings(
@@ -41,6 +45,21 @@ function explainConflict(error: unknown): never {
   throw invalid({ stockNumber: problem('problems.stockNumberTaken') });
 }
 
+function fieldsAfter(stored: ListingFields, changes: object, status: ListingStatus): ListingFields {
+  const valid = (fields: object) =>
+    status === 'draft' ? parse(draftSchema, fields) : parse(publishSchema, fields);
+  const { basedOn, overrule } = parse(basisSchema, changes);
+  const edited = valid({ ...(basedOn ?? stored), ...changes });
+  if (!basedOn) return edited;
+
+  const { merged, clashes } = mergeEdit(basedOn, edited, stored);
+  if (overrule || clashes.length === 0) return valid(merged);
+  const fields = clashes.map((name) => [name, problem('stock.refusals.changed_elsewhere')]);
+  throw new Refusal(409, 'stock.refusals.changed_elsewhere', {
+    fields: Object.fromEntries(fields),
+  });
+}
+
 /** Applies changes, which may include a new `status`. Nothing is stored if any is refused. */
 export function changeListing(
   ctx: Context,
@@ -54,8 +73,7 @@ export function changeListing(
     const refusal = refusalOfMove(row, status);
     if (refusal) throw refusal;
     const move = status !== row.status && columnsAfterMove(status, tx.now());
-    const changed = { ...fieldsOf(row), ...changes };
-    const fields = status === 'draft' ? parse(draftSchema, changed) : parse(publishSchema, changed);
+    const fields = fieldsAfter(fieldsOf(row), changes, status);
     await tx.db
       .update(listings)
       .set({ ...fields, ...move, updatedAt: tx.now() })
@@ -74,10 +92,11 @@ export function saveListing(
   changes: object,
 ): Promise<void> {
   return transaction(ctx, async (tx) => {
-    await tx.db
+    const { rowCount: isNew } = await tx.db
       .insert(listings)
       .values({ ...BLANK_LISTING, id, sellerId, createdAt: tx.now(), updatedAt: tx.now() })
       .onConflictDoNothing();
-    await changeListing(tx, sellerId, id, changes);
+    // A draft that was deleted elsewhere comes back whole, with nothing to be merged into.
+    await changeListing(tx, sellerId, id, isNew ? { ...changes, basedOn: undefined } : changes);
   });
 }
