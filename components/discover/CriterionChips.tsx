@@ -1,5 +1,7 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 
+import { useSellerCompanyQuery } from '@/api/endpoints/listings';
 import { Chip } from '@/components/ui';
 import { withoutCriterion, type Criterion } from '@/domain/search/criteria';
 import { useFilterLabels } from '@/hooks/useFilterLabels';
@@ -16,8 +18,10 @@ export function CriterionChips({
 }) {
   const { t } = useTranslation();
   const labels = useFilterLabels();
+  const { currentData: seller } = useSellerCompanyQuery(control.filters.sellerId ?? skipToken);
   return criteria.map((criterion) => {
-    const name = labels.criterion(criterion);
+    const name =
+      (criterion.kind === 'sellerId' && seller?.companyName) || labels.criterion(criterion);
     return (
       <Chip
         key={JSON.stringify(criterion)}

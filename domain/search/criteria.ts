@@ -5,6 +5,7 @@ import {
   FLAGS,
   LIST_FILTERS,
   RANGES,
+  withNoChosenVariety,
   type Choice,
   type Filters,
   type Flag,
@@ -36,14 +37,18 @@ export const valuesOf = (filters: Filters, key: ListKey): string[] => filters[ke
 
 /** Leaves out whatever asks for nothing, so that equal searches are equal objects. */
 export function tidyFilters(filters: Filters): Filters {
-  const asked = Object.entries(filters).filter(
-    ([key, value]) => String(value ?? '') !== '' && !(key === 'labGrown' && !value),
-  );
+  const { anyVarietyOf = [], species, variety } = filters;
+  const whole = variety?.length ? anyVarietyOf.filter((one) => species?.includes(one)) : [];
+  const asked = Object.entries({
+    ...filters,
+    anyVarietyOf: withNoChosenVariety(whole, filters),
+  }).filter(([key, value]) => String(value ?? '') !== '' && !(key === 'labGrown' && !value));
   return Object.fromEntries(asked);
 }
 
 function keysOf(group: Group): (keyof Filters)[] {
   if (group === 'origin') return ['origin', 'originNot', 'locality', 'localityNot'];
+  if (group === 'variety') return ['variety', 'varietyNot', 'anyVarietyOf'];
   if (group === 'size') return ['lengthMm', 'widthMm', 'depthMm', 'toleranceMm'];
   if (isOneOf(FACETS, group)) return [group, `${group}Not`];
   return isOneOf(RANGES, group) ? [`${group}Min`, `${group}Max`] : [group];

@@ -9,6 +9,8 @@ import {
   SPECIES,
   TREATMENTS,
   VARIETIES,
+  varietiesOf,
+  type Species,
 } from '../vocabulary';
 
 export const SORTS = [
@@ -59,6 +61,8 @@ type Ranges = { [Range in RangeFilter as `${Range}Min` | `${Range}Max`]?: number
 
 /** What a buyer asks of Discover, under the names of the query parameters. */
 export interface Filters extends Lists, Ranges {
+  /** Species that pass the `variety` list whole: the rubies of "ruby or tsavorite". */
+  anyVarietyOf?: Species[];
   /** The currency of the price ranges, and the first group of a price sort. Alone it hides nothing. */
   currency?: string;
   lengthMm?: number;
@@ -81,6 +85,10 @@ export const MAX_MM = 999.99;
 
 /** Where each bar of the carat histogram starts. It ends below the next, and the last never does. */
 export const CARAT_STOPS = [0, 0.3, 0.5, 0.7, 1, 1.5, 2, 2.5, 3, 4, 5, 7, 10, 15, 20];
+
+/** Those of `species` to which none of the chosen varieties belongs. */
+export const withNoChosenVariety = (species: Species[], { variety = [] }: Filters) =>
+  species.filter((one) => !varietiesOf([one]).some((own) => variety.includes(own)));
 
 export function hasPriceRange(filters: Filters): boolean {
   const { priceMin, priceMax, pricePerCaratMin, pricePerCaratMax } = filters;

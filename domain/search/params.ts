@@ -37,7 +37,7 @@ const millimetres = decimal(2).max(MAX_MM);
 
 const LISTS = new Map<string, Schema>(
   LIST_FILTERS.flatMap((list) => [list, `${list}Not`].map((key) => [key, keyList(CHOICES[list])])),
-);
+).set('anyVarietyOf', keyList(CHOICES.species));
 
 const FIELDS = new Map<string, Schema>([
   ...LISTS,

@@ -33,6 +33,26 @@ test('q is read as trade shorthand, added to the other filters and echoed', asyn
   });
 });
 
+test('a typed variety narrows only its own species', async () => {
+  const ruby = { species: 'ruby', colour: 'red' };
+  const { get, find } = await showcase({
+    ruby,
+    pigeon: { ...ruby, variety: 'pigeon_blood' },
+    tsavorite: { species: 'garnet', colour: 'green', variety: 'tsavorite' },
+    garnet: { species: 'garnet', colour: 'green' },
+    sapphire: {},
+  });
+  const q = 'ruby or tsavorite';
+  expect(await find(q)).toEqual(['ruby', 'pigeon', 'tsavorite']);
+  expect(await find('pigeon blood ruby, sapphire')).toEqual(['pigeon', 'sapphire']);
+  expect((await get('/listings/facets', { q })).facets.species).toEqual({ ruby: 2, garnet: 1 });
+
+  const { filters } = await get('/listings', { q });
+  expect(await find('', filters)).toEqual(['ruby', 'pigeon', 'tsavorite']);
+  expect(await find('pigeon blood', filters)).toEqual(['pigeon', 'tsavorite']);
+  expect(await find('', { species: 'ruby,garnet', variety: 'tsavorite' })).toEqual(['tsavorite']);
+});
+
 test('origins can be excluded, and Kashmir is not all of India', async () => {
   const { find } = await showcase({
     a: { origin: 'MM' },

@@ -24,7 +24,7 @@ const [BUYER, SELLER, REVIEWER, BOTH_SIDES] = [
 const named = (names) => Object.fromEntries(names.split(' ').map((name) => [name, undefined]));
 const PAGE = named('cursor limit');
 const FILTERS = named(
-  'q sort species variety shape colour clarity treatment origin originNot certLab market lot caratMin caratMax priceMin priceMax pricePerCaratMax currency lengthMm widthMm toleranceMm labGrown sellerId text cursor limit',
+  'q sort species variety anyVarietyOf shape colour clarity treatment origin originNot certLab market lot caratMin caratMax priceMin priceMax pricePerCaratMax currency lengthMm widthMm toleranceMm labGrown sellerId text cursor limit',
 );
 const PERIOD = { days: 30, ...named('listingId') };
 const CRITERIA = { ...WANTED, ...named('varieties shapes colours origins labGrown') };

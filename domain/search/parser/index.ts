@@ -3,7 +3,7 @@ import { MAX_CARAT, speciesOf, type Species } from '@/domain/vocabulary';
 import { HUE_OF_VARIETY } from '@/domain/vocabulary/synonyms';
 
 import { mergeFilters, tidyFilters } from '../criteria';
-import { FLAGS, RANGES, type Filters, type Flag } from '../filters';
+import { FLAGS, RANGES, withNoChosenVariety, type Filters, type Flag } from '../filters';
 import { meaningOf, toClauses, type Clause } from './clauses';
 import type { ParseOptions, Piece } from './reader';
 import { scan } from './scan';
@@ -62,6 +62,14 @@ function withClause(filters: Filters, clause: Clause, setting: Setting): Filters
   return { ...mergeFilters(filters, choices), ...(labGrown === false && { labGrown }) };
 }
 
+/** In "ruby or tsavorite" the variety narrows only the garnets. */
+function withWholeSpecies(filters: Filters): Filters {
+  const { species = [] } = filters;
+  const anyVarietyOf = withNoChosenVariety(species, filters);
+  const isSome = anyVarietyOf.length > 0 && anyVarietyOf.length < species.length;
+  return isSome ? { ...filters, anyVarietyOf } : filters;
+}
+
 function wordsOf(pieces: Piece[], typed: string): string {
   const ordered = [...new Set(pieces)].sort((a, b) => a.start - b.start);
   const parts = ordered.map(({ start, end }, index) => {
@@ -88,7 +96,7 @@ export function parseSearch(typed: string, options: ParseOptions = {}): Filters 
   }
   const words = clauses.length > 0 ? wordsOf(leftOver, typed) : typed;
   const text = words.replace(/[\s\0"“”«»]+/g, ' ').trim();
-  return text ? { ...filters, text } : filters;
+  return withWholeSpecies(text ? { ...filters, text } : filters);
 }
 
 /** False when every word is a trade word, so that no seller's name could change the reading. */

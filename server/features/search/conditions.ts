@@ -65,7 +65,11 @@ function facetCondition(filters: Filters, facet: Facet, among: Among): SQL | und
     );
   }
   const excluded = anyOf('Not');
-  return and(anyOf(''), excluded && sql`(${excluded}) is not true`);
+  const whole = facet === 'variety' && filters.anyVarietyOf;
+  return and(
+    whole ? or(anyOf(''), among('species', whole)) : anyOf(''),
+    excluded && sql`(${excluded}) is not true`,
+  );
 }
 
 const within = (value: SQLWrapper, min?: number, max?: number) =>
