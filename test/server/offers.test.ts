@@ -151,6 +151,19 @@ describe('deciding', () => {
     expect(await market.query('select from threads')).toEqual([]);
   });
 
+  test('an offer is not accepted once its stone is described otherwise', async () => {
+    const { buyer, seller, requirement, path } = await openExchange();
+    const stone = await seller.publish();
+    const seen = await sendOffer(seller, requirement, { listingId: stone.id });
+    const current = async () => (await itemsOf(buyer, `${path}/responses`))[0];
+    await seller.patch(`/listings/${stone.id}`, { price: 9000, stockNumber: 'A-1' });
+    expect((await current()).version).toBe(seen.version);
+
+    await seller.patch(`/listings/${stone.id}`, { treatment: 'heat' });
+    expect(outcomeOf(await tryDecide(buyer, seen, 'accepted'))).toBe('409 response_changed');
+    expect((await tryDecide(buyer, await current(), 'accepted')).body.status).toBe('accepted');
+  });
+
   test('of an accept and a rival move that race, exactly one succeeds', async () => {
     for (const move of ['raise', 'withdraw', 'decline']) {
       const { buyer, seller, requirement, path, tryOffer } = await openExchange();
