@@ -43,6 +43,8 @@ export function NoticeListener() {
     });
   });
 
+  useSocketFrame('notice:read', () => dispatch(api.util.invalidateTags(['Notices'])));
+
   // Whatever was sent while the socket was down is on the server's list.
   useSocketFrame('ready', () =>
     dispatch(api.util.invalidateTags(['Notices', 'Requirements', 'Incoming'])),

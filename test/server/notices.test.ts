@@ -33,6 +33,26 @@ test('a match reaches the seller’s socket, in one frame however many a stone b
   expect(await seller.get(`/requirements/incoming/${id}`)).toMatchObject({ status: 'closed' });
 });
 
+test('reading a notice is told to the member’s other devices', async () => {
+  const member = await market.buyer();
+  await notify(market.ctx, member.id, { kind: 'lapse', pausedListings: 1 });
+  const phone = await openSocket(market.url, member);
+  await member.post('/notifications/read', {});
+  expect(await phone.next('notice:read')).toEqual({ type: 'notice:read' });
+});
+
+test('notices are kept for a year', async () => {
+  const member = await market.buyer();
+  for (const pausedListings of [1, 2]) {
+    await notify(market.ctx, member.id, { kind: 'lapse', pausedListings });
+    market.clock.advance({ days: 200 });
+  }
+  await market.runJob('forget-notices');
+  expect(await market.query('select subject from notices')).toEqual([
+    { subject: { kind: 'lapse', pausedListings: 2 } },
+  ]);
+});
+
 test('only a committed notice is delivered, even to a member with no plan', async () => {
   const member = await market.buyer({ plan: null });
   const socket = await openSocket(market.url, member);

@@ -24,6 +24,13 @@ export async function announce(tx: Pick<Context, 'db'>, arrivals: Arrival[]): Pr
   if (batches.length > 0) await noticesArrived.send(tx, ...batches);
 }
 
+/** So that the bell clears on the member's other devices too. */
+export const noticesRead = defineSignal<string>('notices-read');
+
+export const tellOfReading = noticesRead.listener((ctx, profileId) =>
+  ctx.sockets.send(profileId, { type: 'notice:read' }),
+);
+
 export const deliverToSockets = noticesArrived.listener(async (ctx, arrivals) => {
   const connected = arrivals.filter(({ profileId }) => ctx.sockets.has(profileId));
   if (connected.length === 0) return;

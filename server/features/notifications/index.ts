@@ -2,12 +2,14 @@ import { and, eq } from 'drizzle-orm';
 
 import { boolean, object, uuid } from '@/domain/validation';
 import type { Feature } from '@/server/platform/feature';
+import { recurring } from '@/server/platform/jobs';
 import { parse } from '@/server/platform/refusal';
 import { route } from '@/server/platform/route';
 
 import { changeChoices, choicesOf } from './choices';
-import { deliverToSockets } from './delivery';
-import { countUnread, listNotices, markRead } from './reading';
+import { forgetOldNotices, markRead } from './clearing';
+import { deliverToSockets, tellOfReading } from './delivery';
+import { countUnread, listNotices } from './reading';
 import { notices } from './tables';
 
 const readSchema = object({ id: uuid(), requirementId: uuid() });
@@ -45,5 +47,6 @@ export const notifications: Feature = {
       return choicesOf(ctx, caller.id);
     }),
   ],
-  listeners: [deliverToSockets],
+  listeners: [deliverToSockets, tellOfReading],
+  workers: [recurring('forget-notices', '40 3 * * *', forgetOldNotices)],
 };

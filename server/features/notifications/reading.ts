@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Notice } from '@/domain/notice';
 import type { Page } from '@/domain/wire';
@@ -57,12 +57,4 @@ export async function listNotices(
 
 export function countUnread(ctx: Context, profileId: string): Promise<number> {
   return ctx.db.$count(notices, and(shownTo(profileId), isNull(notices.readAt)));
-}
-
-/** Marks those of a member's notices that `which` picks, or all of them. */
-export async function markRead(ctx: Context, profileId: string, which?: SQL): Promise<void> {
-  await ctx.db
-    .update(notices)
-    .set({ readAt: ctx.now() })
-    .where(and(eq(notices.profileId, profileId), isNull(notices.readAt), which));
 }
