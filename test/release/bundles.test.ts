@@ -13,12 +13,12 @@ const read = (folder, ending) =>
 
 describe.each([
   ['server', 'dist/server'],
-  ['web', 'dist/web/_expo/static/js/web'],
+  ['web', 'dist/web/_expo/static/js/web', 'dist/web-maps'],
   ['iOS', 'dist/phones/_expo/static/js/ios'],
   ['Android', 'dist/phones/_expo/static/js/android'],
-])('the %s bundle', (_name, folder) => {
+])('the %s bundle', (_name, folder, maps = folder) => {
   test('is made of no file from dev/, test/ or bench/', () => {
-    const ours = read(folder, '.js.map')
+    const ours = read(maps, '.js.map')
       .flatMap((map) => JSON.parse(map).sources)
       .filter((source) => !source.includes('node_modules/'))
       .map((source) => source.replace(process.cwd(), '').replace(/^[./]+/, ''));
@@ -32,6 +32,12 @@ describe.each([
     expect(script.includes('pigeon_blood')).toBe(true);
     expect(secrets.filter((secret) => script.includes(secret))).toEqual([]);
   });
+});
+
+test('the served folder holds no source map', () => {
+  const served = readdirSync('dist/web', { recursive: true });
+  expect(served).toContain('index.html');
+  expect(served.filter((name) => name.endsWith('.map'))).toEqual([]);
 });
 
 test('the web app’s first load is under a megabyte of compressed script', () => {
