@@ -1,5 +1,7 @@
+import { once } from 'node:events';
+
 import { addSeconds } from 'date-fns';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { accessChanged, openSession } from '@/server/features/members/sessions';
 import { startServer } from '@/server/start';
@@ -34,6 +36,45 @@ test('a socket that does not open with a good token is refused and closed', asyn
     expect(await closed).toBe(4401);
   }
   expect(await market.query('select from messages')).toEqual([]);
+});
+
+function holdTimers(...toFake) {
+  vi.useFakeTimers({ toFake });
+  onTestFinished(() => vi.useRealTimers());
+}
+
+test('a socket has ten seconds to sign in', async () => {
+  const buyer = await market.buyer();
+  holdTimers('setTimeout', 'clearTimeout');
+  const [silent, signedIn] = [await openSocket(market.url), await openSocket(market.url, buyer)];
+  vi.advanceTimersByTime(10_000);
+  expect(await silent.closed).toBe(4401);
+  signedIn.send({ type: 'ping' });
+  expect(await signedIn.next('pong', 'error')).toEqual({ type: 'pong' });
+});
+
+test('a socket that lets a heartbeat pass in silence is dropped', async () => {
+  const buyer = await market.buyer();
+  holdTimers('setInterval', 'clearInterval');
+  const [dead, live] = [await openSocket(market.url, buyer), await openSocket(market.url, buyer)];
+  dead.socket.pong = () => {};
+  for (let beat = 0; beat < 2; beat++) {
+    vi.advanceTimersByTime(30_000);
+    await once(live.socket, 'ping');
+    live.send({ type: 'ping' });
+    await live.next('pong');
+  }
+  expect(await dead.closed).toBe(1006);
+  expect(live.socket.readyState).toBe(live.socket.OPEN);
+});
+
+test('a member’s fifty-first socket closes their oldest', async () => {
+  const buyer = await market.buyer();
+  const opened = [];
+  while (opened.length < 51) opened.push(await openSocket(market.url, buyer));
+  expect(await opened[0].closed).toBe(4429);
+  opened[1].send({ type: 'ping' });
+  expect(await opened[1].next('pong')).toEqual({ type: 'pong' });
 });
 
 test('malformed and oversized frames are refused, and harm nobody else', async () => {
