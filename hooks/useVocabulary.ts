@@ -15,6 +15,14 @@ export interface Option<Value extends string = string> {
   label: string;
 }
 
+export interface FacetOption extends Option {
+  /** How many stones it would give, once that is known. */
+  count?: number;
+  note?: string;
+  selected: boolean;
+  toggle(): void;
+}
+
 /** The trade's stable keys, in the member's language. */
 export function useVocabulary() {
   const { t } = useTranslation();

@@ -1,8 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CurrencyField } from '@/components/finder/form/MoneyFields';
-import { FieldRow, FormCard, OptionField, SwitchRow, Text, TextField } from '@/components/ui';
+import {
+  CurrencyField,
+  FieldRow,
+  FormCard,
+  OptionField,
+  SwitchRow,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';

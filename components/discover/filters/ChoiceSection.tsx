@@ -2,18 +2,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ShapeTiles, TILES_IN_A_ROW } from '@/components/stone/ShapeTiles';
 import { OptionSheet, Row, Text, Touchable } from '@/components/ui';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { shortList } from '@/domain/discover/choices';
 import { valuesOf } from '@/domain/search/criteria';
 import type { Facet } from '@/domain/search/filters';
 import { useLanguage } from '@/hooks/useFormat';
+import type { FacetOption } from '@/hooks/useVocabulary';
 
 import type { FilterControl } from './control';
 import { FilterSection } from './FilterSection';
 import { OptionPill } from './OptionPill';
-import { ShapeTiles, TILES_IN_A_ROW } from './ShapeTiles';
-import { useFacetOptions, type FacetOption } from './useFacetOptions';
+import { useFacetOptions } from './useFacetOptions';
 
 const PILLS_AT_FIRST = 6;
 

@@ -4,8 +4,7 @@ import { Chip } from '@/components/ui';
 import type { Facet } from '@/domain/search/filters';
 import { isOneOf } from '@/domain/text';
 import { COLOURS, SHAPES } from '@/domain/vocabulary';
-
-import type { FacetOption } from './useFacetOptions';
+import type { FacetOption } from '@/hooks/useVocabulary';
 
 /** An option with no stones is hollow. It can still be chosen, on the way to a requirement. */
 export function OptionPill({ facet, option }: { facet: Facet; option: FacetOption }) {

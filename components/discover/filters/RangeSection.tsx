@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui';
+import { RangeSlider, Row, type Bounds } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { stopsOf } from '@/domain/discover/stops';
 import { DEFAULT_CURRENCY, type RangeFilter } from '@/domain/search/filters';
@@ -11,7 +11,6 @@ import type { FilterControl } from './control';
 import { CurrencyMenu } from './CurrencyMenu';
 import { FigureField } from './FigureField';
 import { FilterSection } from './FilterSection';
-import { RangeSlider, type Bounds } from './RangeSlider';
 
 interface RangeSectionProps {
   range: RangeFilter;

@@ -3,17 +3,9 @@ import { valuesOf } from '@/domain/search/criteria';
 import type { Facet } from '@/domain/search/filters';
 import { useFilterLabels } from '@/hooks/useFilterLabels';
 import { useFormat } from '@/hooks/useFormat';
-import type { Option } from '@/hooks/useVocabulary';
+import type { FacetOption } from '@/hooks/useVocabulary';
 
 import type { FilterControl } from './control';
-
-export interface FacetOption extends Option {
-  /** How many stones it would give, once that is known. */
-  count?: number;
-  note?: string;
-  selected: boolean;
-  toggle(): void;
-}
 
 export function useFacetOptions(
   facet: Facet,

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ShapeTiles, TILES_IN_A_ROW } from '@/components/discover/filters/ShapeTiles';
+import { ShapeTiles, TILES_IN_A_ROW } from '@/components/stone/ShapeTiles';
 import { Button, Chip, Field, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { Option } from '@/hooks/useVocabulary';

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RangeSlider } from '@/components/discover/filters/RangeSlider';
 import { ColourSwatch } from '@/components/stone/ColourSwatch';
 import {
   Chip,
@@ -9,6 +8,7 @@ import {
   FieldRow,
   FormCard,
   MultiOptionField,
+  RangeSlider,
   Row,
   SelectField,
   SwitchRow,

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, FormCard, Text, TextField } from '@/components/ui';
+import { AmountField, CurrencyField, FieldRow, FormCard, Text, TextField } from '@/components/ui';
 import type { Form } from '@/hooks/useForm';
 
 import { DeadlineField } from './DeadlineField';
-import { AmountField, CurrencyField } from './MoneyFields';
 import type { RequirementValues } from './values';
 
 const BUDGETS = ['budgetMin', 'budgetMax'] as const;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRespondMutation } from '@/api/endpoints/offers';
-import { CurrencyField } from '@/components/finder/form/MoneyFields';
 import { BudgetBadge } from '@/components/finder/OfferTerms';
 import { RequirementBrief } from '@/components/finder/RequirementCard';
 import {
   Banner,
   Button,
   Card,
+  CurrencyField,
   FieldRow,
   FormCard,
   FormScroller,

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { OptionField, TextField, type TextFieldProps } from '@/components/ui';
 import { CURRENCIES } from '@/domain/money';
 import { useFormat } from '@/hooks/useFormat';
+
+import { OptionField } from './OptionFields';
+import { TextField, type TextFieldProps } from './TextField';
 
 const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
 

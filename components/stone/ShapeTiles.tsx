@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { ShapeIcon } from '@/components/stone/ShapeIcon';
 import { Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { isOneOf } from '@/domain/text';
 import { SHAPES } from '@/domain/vocabulary';
 import { themedStyles } from '@/hooks/useTheme';
+import type { FacetOption } from '@/hooks/useVocabulary';
 
-import type { FacetOption } from './useFacetOptions';
+import { ShapeIcon } from './ShapeIcon';
 
 export const TILES_IN_A_ROW = 5;
 const HALF_GAP = 3;
