@@ -6,7 +6,13 @@ import { useFormat } from '@/hooks/useFormat';
 import { OptionField } from './OptionFields';
 import { TextField, type TextFieldProps } from './TextField';
 
-const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
+// prettier-ignore
+const OF_THE_TRADE = ['USD', 'EUR', 'THB', 'HKD', 'CNY', 'INR', 'LKR', 'AED', 'CHF', 'GBP', 'JPY'];
+
+export const CURRENCY_OPTIONS = [...new Set([...OF_THE_TRADE, ...CURRENCIES])].map((code) => ({
+  value: code,
+  label: code,
+}));
 
 /** Echoes the amount that it understood, since "12,500" is not the same sum everywhere. */
 export function AmountField({ currency, ...field }: TextFieldProps & { currency: string }) {

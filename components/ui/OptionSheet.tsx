@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { foldText } from '@/domain/text';
@@ -15,6 +15,8 @@ import { TextField } from './TextField';
 import { Touchable } from './Touchable';
 
 const SEARCH_FROM = 12;
+// The rest of a long list follows once the sheet has opened.
+const SHOWN_AT_ONCE = 20;
 
 export interface OptionSheetProps<Value extends string> {
   visible: boolean;
@@ -31,30 +33,40 @@ export interface OptionSheetProps<Value extends string> {
 export function OptionSheet<Value extends string>({
   visible,
   title,
+  ...list
+}: OptionSheetProps<Value>) {
+  const { t } = useTranslation();
+  const { options, multiple, onClose } = list;
+  return (
+    <Sheet
+      tall={options.length >= SEARCH_FROM}
+      scroll={false}
+      footer={multiple && <Button label={t('common.done')} onPress={onClose} />}
+      {...{ visible, title, onClose }}
+    >
+      <OptionList {...list} />
+    </Sheet>
+  );
+}
+
+function OptionList<Value extends string>({
   options,
   selected,
   onChange,
   onClose,
   multiple,
-}: OptionSheetProps<Value>) {
+}: Omit<OptionSheetProps<Value>, 'visible' | 'title'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [typed, setTyped] = useState('');
-  const searchable = options.length >= SEARCH_FROM;
+  const shownCount = useDeferredValue(options.length, SHOWN_AT_ONCE);
   const wanted = foldText(typed.trim());
-  const matching = wanted
-    ? options.filter(
-        ({ label, value }) => foldText(label).includes(wanted) || foldText(value) === wanted,
-      )
-    : options;
+  const matching = options.filter(
+    ({ label, value }) => foldText(label).includes(wanted) || foldText(value) === wanted,
+  );
   const [on, off] = multiple
     ? (['checkbox', 'square-outline'] as const)
     : (['radio-button-on', 'radio-button-off'] as const);
-
-  function close() {
-    setTyped('');
-    onClose();
-  }
 
   function choose(value: Value) {
     if (multiple)
@@ -62,19 +74,12 @@ export function OptionSheet<Value extends string>({
         selected.includes(value) ? selected.filter((one) => one !== value) : [...selected, value],
       );
     onChange([value]);
-    close();
+    onClose();
   }
 
   return (
-    <Sheet
-      visible={visible}
-      title={title}
-      onClose={close}
-      tall={searchable}
-      scroll={false}
-      footer={multiple && <Button label={t('common.done')} onPress={close} />}
-    >
-      {searchable && (
+    <>
+      {options.length >= SEARCH_FROM && (
         <TextField
           hideLabel
           label={t('common.search')}
@@ -85,22 +90,18 @@ export function OptionSheet<Value extends string>({
           style={styles.search}
         />
       )}
-      <FlatList
-        data={matching}
-        extraData={selected}
-        initialNumToRender={20}
-        keyExtractor={({ value }) => value}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
+      {/* Not a FlatList: in a browser, one opened from another's header cannot scroll. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+        {matching.length === 0 && (
           <Text colour="secondary" align="center" style={styles.search}>
             {t('common.noOptions', { text: typed })}
           </Text>
-        }
-        renderItem={({ item: { value, label, note } }) => {
+        )}
+        {matching.slice(0, shownCount).map(({ value, label, note }) => {
           const checked = selected.includes(value);
           return (
             <Touchable
+              key={value}
               role={multiple ? 'checkbox' : 'radio'}
               aria-checked={checked}
               aria-label={note ? `${label}, ${note}` : label}
@@ -115,14 +116,16 @@ export function OptionSheet<Value extends string>({
               <Text weight={checked ? 'semibold' : 'regular'} style={styles.label}>
                 {label}
               </Text>
-              <Text variant="small" colour="secondary">
-                {note}
-              </Text>
+              {!!note && (
+                <Text variant="small" colour="secondary">
+                  {note}
+                </Text>
+              )}
             </Touchable>
           );
-        }}
-      />
-    </Sheet>
+        })}
+      </ScrollView>
+    </>
   );
 }
 

@@ -1,10 +1,10 @@
 import { copyListing } from '@/test/support/copies';
 
 import { expect, expectAccessible, shown, test } from './support/fixtures';
+import { button } from './support/forms';
 
 const TITLE = /^[\d.]+ ct [A-Z]\w+$/;
 const titles = (page) => shown(page, TITLE);
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const option = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
 const queryOf = (page) => Object.fromEntries(new URL(page.url()).searchParams);
 
@@ -164,6 +164,22 @@ test('in a wide window a damaged link opens, and slow replies hold nothing up', 
   await page.mouse.move(track.x + track.width * 0.6, track.y, { steps: 4 });
   await page.mouse.up();
   await expect.poll(() => queryOf(page).caratMin).toBe('4');
+});
+
+test('a long list of options scrolls, also when a list’s header opens it', async ({
+  market,
+  openAs,
+}) => {
+  await stock(market, [{ currency: 'ZAR' }]);
+  const page = await openAs(await market.buyer(), '/discover?sort=price_asc');
+  await button(page, 'Currency: USD').click();
+  await page.getByRole('radio', { name: 'EUR' }).hover();
+  const last = page.getByRole('radio', { name: 'ZAR' });
+  await last.waitFor();
+  await page.mouse.wheel(0, 20_000);
+  await expect(last).toBeInViewport();
+  await last.click();
+  await expect(page).toHaveURL(/currency=ZAR/);
 });
 
 test('1,000 cards scroll by with few mounted, and the place is kept on return', async ({

@@ -1,13 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, OptionSheet } from '@/components/ui';
-import { CURRENCIES } from '@/domain/money';
+import { Chip, CURRENCY_OPTIONS, OptionSheet } from '@/components/ui';
 import { DEFAULT_CURRENCY } from '@/domain/search/filters';
 
 import type { FilterControl } from './control';
-
-const OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 export function CurrencyMenu({ control: { filters, onChange } }: { control: FilterControl }) {
   const { t } = useTranslation();
@@ -26,7 +23,7 @@ export function CurrencyMenu({ control: { filters, onChange } }: { control: Filt
       <OptionSheet
         visible={open}
         title={label}
-        options={OPTIONS}
+        options={CURRENCY_OPTIONS}
         selected={[value]}
         onChange={([currency]) => onChange({ ...filters, currency })}
         onClose={() => setOpen(false)}
