@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useSupportQuery } from '@/api/endpoints/subscription';
 import { DisplayNameField, PhoneField } from '@/components/joining/ProfileFields';
 import { Banner, Card, RowCard } from '@/components/ui';
 import { readPhone } from '@/domain/phone';
@@ -11,6 +12,7 @@ import { ProfileEditor } from './ProfileEditor';
 export function ProfileScreen() {
   const { t } = useTranslation();
   const { email, emailConfirmed } = useAccount();
+  const support = useSupportQuery().data?.email;
   const { phone, phoneConfirmed, country } = useProfile();
   return (
     <ProfileEditor title={t('account.profile.title')}>
@@ -26,7 +28,11 @@ export function ProfileScreen() {
           <RowCard
             icon="mail-outline"
             title={t(emailConfirmed ? 'auth.email' : 'joining.email.title')}
-            detail={email}
+            detail={
+              emailConfirmed && support
+                ? `${email}\n${t('account.profile.changeEmail', { support })}`
+                : email
+            }
             onPress={emailConfirmed ? undefined : () => router.push('/verification')}
           />
         </>

@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { writeSandboxReceipt } from '@/dev/sandboxReceipt';
 import { readCommand } from '@/server/adminCommands';
 import { freshMarketplace } from '@/test/support/freshMarketplace';
+import { PASSWORD } from '@/test/support/members';
 
 const market = freshMarketplace();
 
@@ -126,4 +127,19 @@ test('an operator makes and unmakes a reviewer, but never of an unconfirmed addr
 
   await market.query('update users set email_confirmed_at = null');
   await expect(admin('reviewer', member.email)).rejects.toThrow('must first confirm');
+});
+
+test('an operator moves an account to a new address, and the old one’s code is void', async () => {
+  const [member, other] = [await market.buyer(), await market.buyer()];
+  await market.guest.post('/auth/reset/request', { email: member.email });
+  await market.settle();
+  await expect(admin('email', member.email, other.email)).rejects.toThrow('already has an account');
+  await expect(admin('email', member.email, 'ada@')).rejects.toThrow('not an email address');
+
+  await admin('email', member.email, ' Ada@Loupe.example');
+  expect(await member.get('/me')).toMatchObject({ email: 'ada@loupe.example' });
+  expect(await market.query('select from one_time_codes')).toEqual([]);
+  const signIn = (email) => market.guest.send('POST', '/auth/login', { email, password: PASSWORD });
+  expect((await signIn('ada@loupe.example')).status).toBe(200);
+  expect((await signIn(member.email)).status).toBe(401);
 });

@@ -100,7 +100,7 @@ export function redeemCode<Result>(
   });
 }
 
-export async function cancelCodes(ctx: Context, email: string): Promise<void> {
+export async function cancelCodes(ctx: Pick<Context, 'db'>, email: string): Promise<void> {
   await ctx.db.delete(oneTimeCodes).where(eq(oneTimeCodes.email, email));
 }
 
