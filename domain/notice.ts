@@ -1,4 +1,5 @@
 import type { RequirementName } from './finder/types';
+import type { Looks } from './finder/usualHue';
 import type { Company } from './member';
 import type { Frame, Instant } from './wire';
 
@@ -19,7 +20,7 @@ export type Notice = NoticeSubject & {
   read: boolean;
   /** The member whose doing it reports, and the requirement concerned. Null in Brifka's own. */
   sender: Company | null;
-  requirement: RequirementName | null;
+  requirement: (RequirementName & Looks) | null;
   createdAt: Instant;
 };
 

@@ -2,7 +2,7 @@ import { entriesUnder, keysUnder, type KeyValueStorage } from './keyValueStorage
 
 const PREFIX = 'brifka.seen.';
 /** Raise it when a reply changes shape, and the copies in the old shape are erased unread. */
-const FORMAT = 1;
+const FORMAT = 2;
 
 // A browser gives an origin about 5 million characters, and Android gives AsyncStorage 6 MB.
 const BOUNDS = { copies: 400, characters: 1_500_000, charactersEach: 300_000 };

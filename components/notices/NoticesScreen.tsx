@@ -12,23 +12,20 @@ import {
   Button,
   Card,
   EmptyState,
-  Icon,
   IconButton,
-  IconCircle,
   PagedList,
   Row,
   Screen,
   Text,
 } from '@/components/ui';
-import { RADIUS, SPACE, TONES } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import type { Notice } from '@/domain/notice';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import { toast } from '@/utils/toast';
 
+import { NoticePicture } from './NoticePicture';
 import { useNoticeFace } from './useNoticeFace';
-
-const ICON_CIRCLE = 48;
 
 function NoticeCard({ notice, onRead }: { notice: Notice; onRead(): void }) {
   const { t } = useTranslation();
@@ -43,25 +40,21 @@ function NoticeCard({ notice, onRead }: { notice: Notice; onRead(): void }) {
 
   return (
     <Card unread={!notice.read} onPress={open} style={styles.card}>
-      {notice.read ? (
-        <IconCircle name={icon} tone={tone} size={ICON_CIRCLE} />
-      ) : (
-        <View style={styles.disc}>
-          <Icon name={icon} size={ICON_CIRCLE / 2} colour={TONES[tone].text} />
-        </View>
-      )}
+      <NoticePicture notice={notice} icon={icon} tone={tone} />
       <View style={styles.words}>
-        <Text variant="label" weight={notice.read ? 'medium' : 'bold'}>
+        <Text variant="label" weight={notice.read ? 'semibold' : 'bold'}>
           {title}
         </Text>
-        <Text variant="small" colour="secondary">
+        <Text variant="caption" colour="secondary">
           {detail}
         </Text>
-        <Text variant="caption" colour="secondary">
+      </View>
+      <View style={styles.when}>
+        <Text variant="caption" colour={notice.read ? 'secondary' : 'brand'} align="right">
           {format.moment(notice.createdAt)}
         </Text>
+        {!notice.read && <View role="img" aria-label={t('notices.unread')} style={styles.dot} />}
       </View>
-      {!notice.read && <View role="img" aria-label={t('notices.unread')} style={styles.dot} />}
     </Card>
   );
 }
@@ -124,8 +117,7 @@ export function NoticesScreen() {
 const useStyles = themedStyles((colours) => ({
   summary: { marginVertical: -SPACE.small },
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.between },
-  // A tinted circle would be lost on an unread card, which is tinted itself.
-  disc: { padding: ICON_CIRCLE / 4, borderRadius: RADIUS.round, backgroundColor: colours.card },
+  when: { maxWidth: 56, alignItems: 'flex-end', gap: SPACE.small },
   words: { flex: 1, gap: 2 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colours.brand },
 }));

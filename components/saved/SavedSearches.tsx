@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { api } from '@/api/client';
 import { useMarkSearchOpenedMutation } from '@/api/endpoints/search';
 import { addressParams } from '@/components/discover/useSearchAddress';
+import { WantedGem } from '@/components/finder/WantedGem';
 import {
   Badge,
   Card,
@@ -13,7 +14,6 @@ import {
   Column,
   EmptyState,
   IconButton,
-  IconCircle,
   QueryView,
   Row,
   Text,
@@ -35,6 +35,7 @@ function SavedSearchCard({ search, onEdit }: { search: SavedSearch; onEdit(): vo
   const dispatch = useAppDispatch();
   const [markOpened] = useMarkSearchOpenedMutation();
   const { id, name, filters, sort, newCount, openedAt } = search;
+  const { species, variety = [], colour = [], shape = [] } = filters;
   const summary = useFilterLabels().summary(filters);
 
   function open() {
@@ -47,7 +48,14 @@ function SavedSearchCard({ search, onEdit }: { search: SavedSearch; onEdit(): vo
   return (
     <Card unread={newCount > 0} style={styles.card}>
       <Touchable role="link" onPress={open} style={styles.link}>
-        <IconCircle name="bookmark" size={48} />
+        <WantedGem
+          wanted={{
+            species: species?.[0] ?? 'other',
+            varieties: variety,
+            colours: colour,
+            shapes: shape,
+          }}
+        />
         <Column gap={SPACE.tight} style={styles.words}>
           <Text weight="semibold">{name}</Text>
           {summary !== name && (

@@ -11,7 +11,7 @@ import { newestFirst } from '@/server/platform/paging';
 
 import { notices } from './tables';
 
-const { species, varieties, caratMin, caratMax } = requirements;
+const { species, varieties, colours, shapes, caratMin, caratMax } = requirements;
 
 /** A block also hides what the other member caused before it, until it is undone. */
 const shownTo = (profileId: string) =>
@@ -22,7 +22,7 @@ export function selectNotices(ctx: Context) {
     .select({
       row: notices,
       sender: companyColumns,
-      requirement: { species, varieties, caratMin, caratMax },
+      requirement: { species, varieties, colours, shapes, caratMin, caratMax },
     })
     .from(notices)
     .leftJoin(profiles, eq(profiles.id, notices.senderId))
