@@ -116,7 +116,9 @@ export const SPACE = { tight: 4, small: 8, between: 12, gutter: 16, section: 24 
 
 /** The least height and width of anything that can be pressed. */
 export const TOUCH_TARGET = 44;
+export const ROOMY_FROM = 360;
 export const WIDE_FROM = 900;
+export const RAIL_WIDTH = 208;
 export const CONTENT_WIDTH = { narrow: 460, form: 720, wide: 1100, full: '100%' } as const;
 export type ContentWidth = keyof typeof CONTENT_WIDTH;
 

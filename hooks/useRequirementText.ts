@@ -14,7 +14,7 @@ import { useVocabulary } from './useVocabulary';
 export function useRequirementText() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { term, country } = useVocabulary();
+  const { term, country, varietyOfSpecies } = useVocabulary();
   const { choice } = useFilterLabels();
 
   const weight = ({ caratMin, caratMax }: RequirementName) =>
@@ -26,17 +26,17 @@ export function useRequirementText() {
       .join(t('finder.listSeparator'));
 
   function name(wanted: RequirementName): string {
-    const species = term('species', wanted.species);
     const [variety, another] = wanted.varieties;
-    if (!variety || another) return species;
-    return t('common.varietyOfSpecies', { species, variety: term('variety', variety) });
+    return variety && !another
+      ? varietyOfSpecies(variety, wanted.species)
+      : term('species', wanted.species);
   }
 
   return {
     name,
     weight,
     choices,
-    /** "Royal blue Sapphire · 2–3 ct" */
+    /** "Royal Blue Sapphire · 2–3 ct" */
     title: (wanted: RequirementName) => dotted(name(wanted), weight(wanted)),
     /** "Oval, Cushion · Untreated · Sri Lanka": all that the title leaves out about the stone. */
     summary: (wanted: Criteria) =>

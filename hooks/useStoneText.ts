@@ -9,8 +9,15 @@ import { useVocabulary } from './useVocabulary';
 /** Enough of a listing to describe it, so that the editor can preview one that is not saved. */
 export type Stone = ListingFields & Pick<Listing, 'pricePerCarat'>;
 
+const SHORT_PART = 14;
+
+export const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
+/** A line breaks after a dot: never before one, nor inside "Sri Lanka". */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
+  parts
+    .flatMap((part) => (part ? [part.length > SHORT_PART ? part : unbroken(part)] : []))
+    .join('\u00a0· ');
 
 /** Varieties that are the trade's name for a colour, and say it more exactly than the hue does. */
 // prettier-ignore
@@ -24,7 +31,7 @@ const TRADE_COLOURS: (Variety | null)[] = [
 export function useStoneText() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { term, country } = useVocabulary();
+  const { term, country, varietyOfSpecies } = useVocabulary();
 
   const withWeight = (carat: number | null, name: string) =>
     carat ? t('common.stoneTitle', { carat: format.carat(carat), name }) : name;
@@ -35,11 +42,10 @@ export function useStoneText() {
 
   return {
     title,
-    /** "3.04 ct Royal blue Sapphire" */
+    /** "3.04 ct Royal Blue Sapphire" */
     fullTitle({ carat, species, variety }: Pick<Stone, 'carat' | 'species' | 'variety'>) {
       if (!species || !variety) return title({ carat, species });
-      const names = { species: term('species', species), variety: term('variety', variety) };
-      return withWeight(carat, t('common.varietyOfSpecies', names));
+      return withWeight(carat, varietyOfSpecies(variety, species));
     },
     /** "Cushion · Royal blue", "Oval · Green · Tsavorite", "Round · E · VS1" */
     look({ species, shape, colour, variety, clarity }: Stone) {

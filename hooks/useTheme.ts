@@ -1,13 +1,15 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { PALETTES, WIDE_FROM, type Palette, type Scheme } from '@/constants/theme';
+import { PALETTES, ROOMY_FROM, WIDE_FROM, type Palette, type Scheme } from '@/constants/theme';
 
 export const SchemeContext = createContext<Scheme>('light');
 
 export const useScheme = () => use(SchemeContext);
 export const useColours = () => PALETTES[useScheme()];
 export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
+/** On the smallest phones. */
+export const useIsCramped = () => useWindowDimensions().width < ROOMY_FROM;
 
 /** A component's StyleSheet, made once for each scheme. Returns the hook that picks one. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -34,6 +34,12 @@ export function useVocabulary() {
     return {
       term,
       country,
+      /** "Royal Blue Sapphire". Only English writes a name with a capital for each word. */
+      varietyOfSpecies(variety: Term<'variety'>, species: Term<'species'>) {
+        const names = { variety: term('variety', variety), species: term('species', species) };
+        const name = t('common.varietyOfSpecies', names);
+        return language === 'en' ? name.replace(/ \w/g, (start) => start.toUpperCase()) : name;
+      },
       options: <Kind extends TermKind, Key extends Term<Kind>>(kind: Kind, keys: readonly Key[]) =>
         keys.map((value): Option<Key> => ({ value, label: term(kind, value) })),
       countryOptions(): Option[] {

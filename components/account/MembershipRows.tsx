@@ -6,6 +6,7 @@ import { IconCircle, RowCard, Section } from '@/components/ui';
 import type { Profile, Subscription } from '@/domain/member';
 import { formatPhone } from '@/domain/phone';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted, unbroken } from '@/hooks/useStoneText';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
 const openSeller = () => router.navigate('/seller');
@@ -19,13 +20,13 @@ export function BusinessRows({ profile }: { profile: Profile }) {
       <RowCard
         icon="person-outline"
         title={t('account.profile.title')}
-        detail={`${profile.displayName} · ${formatPhone(profile.phone)}`}
+        detail={dotted(profile.displayName, unbroken(formatPhone(profile.phone)))}
         onPress={() => router.push('/account/profile')}
       />
       <RowCard
         icon="business-outline"
         title={t('account.company.title')}
-        detail={`${term('companyType', profile.companyType)} · ${country(profile.country)}`}
+        detail={dotted(term('companyType', profile.companyType), country(profile.country))}
         onPress={() => router.push('/account/company')}
       />
       {profile.sellerStatus !== 'none' && (

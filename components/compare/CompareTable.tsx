@@ -7,6 +7,7 @@ import { Badge, centred, IconCircle, Text, Touchable } from '@/components/ui';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { LIMITS } from '@/domain/limits';
 import { useBackToDiscover } from '@/hooks/useBackToDiscover';
+import { useScreenWidth } from '@/hooks/useScreenInsets';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import type { ComparedStone } from '@/store/compare';
 
@@ -26,9 +27,9 @@ export function CompareTable({ compared, rows }: CompareTableProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const labelWidth = LABEL_WIDTH[isWide ? 'wide' : 'narrow'] * fontScale;
-  const share = (Math.min(windowWidth, CONTENT_WIDTH.wide) - labelWidth) / compared.length;
+  const share = (Math.min(useScreenWidth(), CONTENT_WIDTH.wide) - labelWidth) / compared.length;
   const width = Math.max(LEAST_COLUMN_WIDTH * fontScale, share);
   const [translateX] = useState(() => new Animated.Value(0));
 

@@ -115,6 +115,7 @@ function CompanyStones({ company }: { company: SellerCompany }) {
       <Chip
         key={label}
         role="radio"
+        look="outlined"
         label={label}
         note={format.number(count)}
         selected={shelf.species?.[0] === shown.species?.[0] && shelf.labGrown === shown.labGrown}
@@ -126,7 +127,7 @@ function CompanyStones({ company }: { company: SellerCompany }) {
     <StoneGrid
       query={stones}
       ListHeaderComponent={
-        <Column style={styles.header}>
+        <Column>
           <CompanyCard company={company} />
           <Row wrap role="radiogroup" aria-label={t('stone.fields.species')}>
             {chip(t(labGrown > 0 ? 'stone.natural' : 'stone.company.all'), natural, {})}
@@ -154,7 +155,6 @@ function CompanyStones({ company }: { company: SellerCompany }) {
 const styles = StyleSheet.create({
   page: { flex: 1, ...centred('wide') },
   skeleton: { padding: SPACE.gutter },
-  header: { paddingTop: SPACE.between },
   card: { borderRadius: RADIUS.feature },
   fill: { flex: 1 },
 });

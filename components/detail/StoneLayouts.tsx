@@ -3,7 +3,7 @@ import { Animated, Platform, useWindowDimensions, View } from 'react-native';
 
 import { BackButton, Column, Row, Screen, Text } from '@/components/ui';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useScreenWidth } from '@/hooks/useScreenInsets';
 import { themedStyles } from '@/hooks/useTheme';
 
 const PHOTO_ASPECT = 1.15;
@@ -24,8 +24,7 @@ interface LayoutProps {
 export function OneColumn({ title, gallery, actions, footer, ...parts }: LayoutProps) {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const { left, right } = useScreenInsets();
-  const width = window.width - left - right;
+  const width = useScreenWidth();
   const height = Math.round(Math.min(width / PHOTO_ASPECT, window.height * PHOTO_SHARE_OF_HEIGHT));
   const [scrolled] = useState(() => new Animated.Value(0));
   const opacity = scrolled.interpolate({
@@ -64,7 +63,7 @@ export function OneColumn({ title, gallery, actions, footer, ...parts }: LayoutP
 
 export function TwoColumns({ gallery, facts, certificate, related, ...screen }: LayoutProps) {
   const styles = useStyles();
-  const page = Math.min(useWindowDimensions().width, CONTENT_WIDTH.wide);
+  const page = Math.min(useScreenWidth(), CONTENT_WIDTH.wide);
   const width = Math.floor((page - 2 * SPACE.gutter - COLUMN_GAP) / 2);
   return (
     <Screen

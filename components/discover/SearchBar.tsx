@@ -5,7 +5,7 @@ import { Platform, TextInput, View } from 'react-native';
 import { Icon, IconButton, Row, Touchable } from '@/components/ui';
 import { FONTS, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { LIMITS } from '@/domain/limits';
-import { themedStyles, useColours, useIsWide } from '@/hooks/useTheme';
+import { themedStyles, useColours, useIsCramped, useIsWide } from '@/hooks/useTheme';
 
 import { KEEPS_FOCUS } from './PromptList';
 import type { Prompts } from './usePrompts';
@@ -23,6 +23,7 @@ export function SearchBar({ search, prompts, menu }: SearchBarProps) {
   const styles = useStyles();
   const colours = useColours();
   const isInUse = search.focused || search.isTyping;
+  const isCramped = useIsCramped();
   const showsMenu = useIsWide() || !isInUse;
 
   return (
@@ -30,7 +31,7 @@ export function SearchBar({ search, prompts, menu }: SearchBarProps) {
       {showsMenu && menu}
       <TextInput
         aria-label={t('discover.box.label')}
-        placeholder={t('discover.box.placeholder')}
+        placeholder={t(isCramped && showsMenu ? 'common.search' : 'discover.box.placeholder')}
         placeholderTextColor={colours.placeholder}
         value={search.text}
         maxLength={LIMITS.searchLength}

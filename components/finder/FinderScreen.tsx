@@ -19,6 +19,7 @@ import {
   UnderlineTabs,
 } from '@/components/ui';
 import { OWN_VIEWS, type OwnRequirement, type OwnView } from '@/domain/finder/types';
+import { useIsWide } from '@/hooks/useTheme';
 
 import { RequirementBrief } from './RequirementCard';
 
@@ -60,12 +61,26 @@ export function FinderScreen() {
   const ended = useRequirementsInfiniteQuery('ended', { skip: view !== 'ended' });
   // The most that may be open fit on one page.
   const openCount = open.data?.pages[0]?.items.length;
+  const isWide = useIsWide();
+  const newRequirement = (
+    <Button
+      compact={isWide}
+      label={t('finder.form.title')}
+      icon="add"
+      onPress={() => router.push('/finder/new')}
+    />
+  );
 
   return (
     <Screen
       title={t('common.tabs.finder')}
       scroll={false}
-      actions={<NoticeBell />}
+      actions={
+        <Row>
+          {isWide && newRequirement}
+          <NoticeBell />
+        </Row>
+      }
       subheader={
         <UnderlineTabs
           label={t('finder.list.mine')}
@@ -78,13 +93,7 @@ export function FinderScreen() {
           }))}
         />
       }
-      footer={
-        <Button
-          label={t('finder.form.title')}
-          icon="add"
-          onPress={() => router.push('/finder/new')}
-        />
-      }
+      footer={!isWide && newRequirement}
     >
       <PagedList
         key={view}

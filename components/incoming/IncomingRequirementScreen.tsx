@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMatchingStonesInfiniteQuery } from '@/api/endpoints/finder';
 import { useIncomingRequirementQuery, useMarkOpenedMutation } from '@/api/endpoints/offers';
 import { CompanyRow } from '@/components/finder/CompanyRow';
 import { RequirementFacts } from '@/components/finder/RequirementFacts';
@@ -49,6 +50,9 @@ export function IncomingRequirementScreen() {
   const [markOpened] = useMarkOpenedMutation();
   const loaded = showableData(query);
   const isNew = loaded?.isNew;
+  const hasOneToOffer = loaded?.matchCount === 1 && !loaded.response;
+  const matches = useMatchingStonesInfiniteQuery(id, { skip: !hasOneToOffer });
+  const onlyMatch = matches.currentData?.pages[0]?.items[0];
 
   useReadNoticesAbout(id);
   useEffect(() => {
@@ -65,7 +69,12 @@ export function IncomingRequirementScreen() {
           <Button
             label={t(respondLabel(loaded))}
             icon={loaded.response?.status === 'sent' ? 'create' : 'pricetag'}
-            onPress={() => router.push(`/seller/respond/${id}`)}
+            onPress={() =>
+              router.push({
+                pathname: '/seller/respond/[id]',
+                params: { id, ...(onlyMatch && { listingId: onlyMatch.id }) },
+              })
+            }
           />
         )
       }

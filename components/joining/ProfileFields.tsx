@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip, Field, OptionField, Row, TextField } from '@/components/ui';
 import { COMPANY_TYPES, type CompanyType } from '@/domain/member';
@@ -63,6 +64,7 @@ export function CompanyTypeField({ value, error, onChange }: Bound<CompanyType |
             label={term('companyType', type)}
             selected={type === value}
             onPress={() => onChange(type)}
+            style={styles.choice}
           />
         ))}
       </Row>
@@ -97,3 +99,5 @@ export function PhoneField({ country, ...field }: Sized<string> & { country: str
     />
   );
 }
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1, flexBasis: '45%' } });

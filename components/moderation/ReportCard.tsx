@@ -23,13 +23,13 @@ export function ReportCard({ report }: { report: Report }) {
     <Card>
       <Row gap={SPACE.between}>
         <Avatar name={accused.companyName} size={48} />
-        <Column gap={0} style={styles.fill}>
+        <Column gap={2} style={styles.fill}>
+          <Badge tone="brand" label={t(`moderation.target.${report.targetType}`)} />
           <CompanyName company={accused} />
           <Text variant="caption" colour="secondary">
             {dotted(term('companyType', accused.companyType), country(accused.country))}
           </Text>
         </Column>
-        <Badge tone="brand" label={t(`moderation.target.${report.targetType}`)} />
       </Row>
       {listing && <StoneRow stone={listing} />}
       {message && (

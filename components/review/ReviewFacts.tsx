@@ -35,7 +35,7 @@ export function ReviewFacts({ review: { applicant, kind, reference } }: { review
       {facts
         .filter(([, value]) => value)
         .map(([label, value]) => (
-          <Row key={label} align="flex-start" gap={SPACE.gutter} style={styles.fact}>
+          <Row key={label} wrap align="flex-start" gap={SPACE.gutter} style={styles.fact}>
             <Text variant="small" colour="secondary" style={styles.label}>
               {label}
             </Text>
@@ -51,5 +51,5 @@ export function ReviewFacts({ review: { applicant, kind, reference } }: { review
 const useStyles = themedStyles((colours) => ({
   fact: { paddingVertical: SPACE.small, borderTopWidth: 1, borderTopColor: colours.border },
   label: { maxWidth: '45%' },
-  value: { flex: 1, minWidth: 0 },
+  value: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -7,10 +7,11 @@ import { useStockCountsQuery } from '@/api/endpoints/listings';
 import { Column, Icon, Row, Text, Touchable, type IconName } from '@/components/ui';
 import { RADIUS, SHADOWS, SPACE, TONES, type Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
-import { themedStyles, useColours } from '@/hooks/useTheme';
+import { themedStyles, useColours, useIsCramped } from '@/hooks/useTheme';
 
 export function ActionTiles() {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const onSale = useStockCountsQuery({}).currentData?.active;
   const awaiting = useAwaitingOffersQuery().currentData?.count;
   return (
@@ -34,8 +35,20 @@ export function ActionTiles() {
         />
       </Row>
       <Row wrap gap={SPACE.between} align="stretch" style={styles.row}>
-        <Tile name="add" icon="add-circle-outline" tone="orange" href="/seller/edit/new" />
-        <Tile name="import" icon="cloud-upload-outline" tone="neutral" href="/seller/import" />
+        <Tile
+          name="add"
+          icon="add-circle-outline"
+          tone="orange"
+          href="/seller/edit/new"
+          half={isCramped}
+        />
+        <Tile
+          name="import"
+          icon="cloud-upload-outline"
+          tone="neutral"
+          href="/seller/import"
+          half={isCramped}
+        />
         <Tile name="analytics" icon="stats-chart-outline" tone="brand" href="/seller/analytics" />
       </Row>
     </Column>

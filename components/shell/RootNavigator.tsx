@@ -10,6 +10,7 @@ import { Toaster } from '@/components/ui';
 import { useIsSignedIn } from '@/hooks/useMe';
 import { useColours, useScheme } from '@/hooks/useTheme';
 
+import { BesideRail } from './BesideRail';
 import { hiddenWhenCovered, STACK_OPTIONS } from './screenStacking';
 
 export function RootNavigator() {
@@ -25,7 +26,9 @@ export function RootNavigator() {
         screenLayout={({ route, children }) =>
           hiddenWhenCovered({
             children: (
-              <SessionGuard forGuests={route.name.startsWith('(auth)')}>{children}</SessionGuard>
+              <SessionGuard forGuests={route.name.startsWith('(auth)')}>
+                <BesideRail routeName={route.name}>{children}</BesideRail>
+              </SessionGuard>
             ),
           })
         }

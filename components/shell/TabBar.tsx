@@ -1,11 +1,11 @@
 import { selectionAsync } from 'expo-haptics';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CountBadge, Icon, Text, Touchable } from '@/components/ui';
-import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles, useIsWide } from '@/hooks/useTheme';
+import { RADIUS, RAIL_WIDTH, SPACE } from '@/constants/theme';
+import { themedStyles, useIsCramped, useIsWide } from '@/hooks/useTheme';
 import { useUnreadMessages } from '@/hooks/useUnreadMessages';
 
 import { Wordmark } from './Wordmark';
@@ -17,23 +17,20 @@ const TABS = [
   { name: 'seller', icon: 'storefront' },
   { name: 'account', icon: 'person-circle' },
 ] as const;
-const ROOMY_FROM = 360;
+export type TabName = (typeof TABS)[number]['name'];
 
 /** The five tabs: along the bottom of a phone, and as a side rail in a wide window. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ current, onOpen }: { current?: string; onOpen(name: TabName): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const isRail = useIsWide();
-  const isCramped = useWindowDimensions().width < ROOMY_FROM;
+  const isCramped = useIsCramped();
   const unread = useUnreadMessages();
-  const current = state.routes[state.index];
 
-  function open(name: string) {
-    const route = state.routes.find((one) => one.name === name);
-    if (!route) return;
+  function open(name: TabName) {
     if (Platform.OS === 'ios') void selectionAsync();
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (route !== current) navigation.navigate(route.name, route.params);
+    onOpen(name);
   }
 
   return (
@@ -51,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       )}
       <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
         {TABS.map(({ name, icon }) => {
-          const selected = name === current?.name;
+          const selected = name === current;
           const ink = selected ? 'brand' : 'secondary';
           const label = t(`common.tabs.${name}`);
           const count = name === 'messages' ? unread : 0;
@@ -66,17 +63,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <View>
                 <Icon name={selected ? icon : `${icon}-outline`} size={24} colour={ink} />
-                <CountBadge count={count} style={styles.count} />
+                {!isRail && <CountBadge count={count} style={styles.count} />}
               </View>
               <Text
                 colour={ink}
                 weight={selected ? 'bold' : 'medium'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
-                style={[!isRail && styles.barLabel, isCramped && styles.crampedLabel]}
+                style={[
+                  isRail ? styles.railLabel : styles.barLabel,
+                  isCramped && styles.crampedLabel,
+                ]}
               >
                 {label}
               </Text>
+              {isRail && <CountBadge count={count} />}
             </Touchable>
           );
         })}
@@ -93,7 +94,7 @@ const useStyles = themedStyles((colours) => ({
   crampedLabel: { fontSize: 10 },
   count: { position: 'absolute', top: -3, left: 16 },
   rail: {
-    width: 208,
+    width: RAIL_WIDTH,
     paddingHorizontal: SPACE.between,
     borderRightWidth: 1,
     borderRightColor: colours.border,
@@ -109,5 +110,6 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: SPACE.between,
     borderRadius: RADIUS.card,
   },
+  railLabel: { flex: 1 },
   railSelected: { backgroundColor: colours.brandTint },
 }));

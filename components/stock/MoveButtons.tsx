@@ -21,7 +21,7 @@ interface MoveButtonsProps extends Pick<ButtonProps, 'disabled'> {
 export function MoveButtons({ from, onMove, busy, quiet, disabled, children }: MoveButtonsProps) {
   const { t } = useTranslation();
   return (
-    <Row wrap gap={quiet ? SPACE.between : SPACE.small} style={quiet ? styles.quiet : styles.row}>
+    <Row wrap gap={quiet ? SPACE.between : SPACE.small} style={!quiet && styles.row}>
       {children}
       {listingMoves(from).map((to) => {
         const offers = to === 'active';
@@ -46,6 +46,5 @@ export function MoveButtons({ from, onMove, busy, quiet, disabled, children }: M
 
 const styles = StyleSheet.create({
   row: { rowGap: SPACE.small },
-  quiet: { flex: 1 },
   grow: { flexGrow: 1, flexBasis: 120 },
 });

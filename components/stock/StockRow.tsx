@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { StoneRow } from '@/components/stone/StoneRow';
 import { Card, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
@@ -50,7 +51,7 @@ export const StockRow = memo(function StockRow({
         aria-checked={selected}
         onPress={selecting ? toggle : open}
         onLongPress={readOnly ? undefined : toggle}
-        style={[styles.stone, isWide && styles.wideStone]}
+        style={[styles.stone, isWide && styles.fill]}
       >
         <StoneRow
           stone={listing}
@@ -73,7 +74,9 @@ export const StockRow = memo(function StockRow({
       </Touchable>
       {!selecting && !readOnly && (
         <Row gap={0} style={isWide ? styles.wideActions : styles.actions}>
-          <MoveButtons quiet from={listing} busy={busy} onMove={(to) => onMove(to, [id])} />
+          <View style={isWide ? styles.wideMoves : styles.fill}>
+            <MoveButtons quiet from={listing} busy={busy} onMove={(to) => onMove(to, [id])} />
+          </View>
           {status !== 'draft' && (
             <IconButton
               icon="stats-chart-outline"
@@ -101,8 +104,9 @@ const useStyles = themedStyles((colours) => ({
   selected: { borderColor: colours.brand, backgroundColor: colours.brandTint },
   stone: { padding: SPACE.between },
   wideCard: { flexDirection: 'row' },
-  wideStone: { flex: 1 },
-  wideActions: { width: 360, paddingRight: SPACE.small },
+  fill: { flex: 1 },
+  wideMoves: { marginRight: SPACE.gutter },
+  wideActions: { columnGap: SPACE.tight, paddingRight: SPACE.small },
   actions: {
     paddingLeft: SPACE.small,
     paddingRight: 2,

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type FlatList } from 'react-native';
+import { View, type FlatList } from 'react-native';
 
 import {
   Column,
@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
+import { useScreenWidth } from '@/hooks/useScreenInsets';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { gridRows, type GridRow } from './gridRows';
@@ -39,7 +40,7 @@ export function StoneGrid({
   ...list
 }: StoneGridProps) {
   const styles = useStyles();
-  const [room, setRoom] = useState(useWindowDimensions().width);
+  const [room, setRoom] = useState(useScreenWidth());
   const used = width === 'full' ? room : Math.min(room, CONTENT_WIDTH[width]);
   const columns = Math.max(2, Math.floor(used / CARD_WIDTH));
 

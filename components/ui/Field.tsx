@@ -122,5 +122,5 @@ const useStyles = themedStyles((colours) => ({
   large: { minHeight: 54, paddingHorizontal: 14, borderWidth: 2, borderRadius: RADIUS.card },
   focused: { borderColor: colours.brand, boxShadow: `0 0 0 3px ${colours.brandTint}` },
   faulty: { borderColor: colours.danger },
-  choice: { flex: 1, fontSize: 16, paddingVertical: SPACE.tight },
+  choice: { flex: 1, fontSize: 16, lineHeight: 20, paddingVertical: 3 },
 }));

@@ -8,7 +8,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view
 import { GRADIENTS, RADIUS, SPACE } from '@/constants/theme';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useIsWide } from '@/hooks/useTheme';
 
 import { BackButton } from './BackButton';
 import { Icon, type IconName } from './Icon';
@@ -27,57 +27,75 @@ interface HeroScreenProps {
   heroContent?: ReactNode;
 }
 
-/** The frame of sign-in, onboarding and the paywall. */
+/** The frame of sign-in, onboarding and the paywall. In a wide window the gradient stands beside it. */
 export function HeroScreen({
   icon,
   title,
   subtitle,
   children,
   back,
-  compact,
   heroContent,
+  ...look
 }: HeroScreenProps) {
   const styles = useStyles();
   const { top, bottom } = useScreenInsets();
   const isFocused = useIsFocused();
+  const isWide = useIsWide();
+  const compact = look.compact && !isWide;
   usePageTitle(title);
-  return (
-    <KeyboardAwareScrollView
-      enableOnAndroid
-      keyboardShouldPersistTaps="handled"
-      style={styles.page}
-      contentContainerStyle={{ paddingBottom: bottom }}
+
+  const hero = (
+    <LinearGradient
+      colors={GRADIENTS.hero}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={[isWide ? styles.panel : styles.hero, { paddingTop: top }]}
     >
-      {isFocused && <StatusBar style="light" />}
-      <LinearGradient
-        colors={GRADIENTS.hero}
-        start={[0, 0]}
-        end={[1, 1]}
-        style={[styles.hero, { paddingTop: top }]}
-      >
-        <View style={[styles.heroWords, compact && styles.compact, centred('narrow')]}>
-          <Icon name={icon} size={compact ? 40 : 60} colour="onFill" />
-          <Text variant={compact ? 'figure' : 'hero'} role="heading" colour="onFill" align="center">
-            {title}
-          </Text>
-          <Text weight="medium" colour="onFill" align="center">
-            {subtitle}
-          </Text>
-          {heroContent}
+      <View style={[styles.heroWords, compact && styles.compact, centred('narrow')]}>
+        <Icon name={icon} size={compact ? 40 : 60} colour="onFill" />
+        <Text variant={compact ? 'figure' : 'hero'} role="heading" colour="onFill" align="center">
+          {title}
+        </Text>
+        <Text weight="medium" colour="onFill" align="center">
+          {subtitle}
+        </Text>
+        {heroContent}
+      </View>
+      {!!back && (
+        <View style={[styles.back, { top: top + SPACE.small }]}>
+          <BackButton fallback={back} colour="onFill" />
         </View>
-        {!!back && (
-          <View style={[styles.back, { top: top + SPACE.small }]}>
-            <BackButton fallback={back} colour="onFill" />
-          </View>
-        )}
-      </LinearGradient>
-      <View style={[styles.content, centred('narrow')]}>{children}</View>
-    </KeyboardAwareScrollView>
+      )}
+    </LinearGradient>
+  );
+
+  return (
+    <View style={styles.page}>
+      {isFocused && !isWide && <StatusBar style="light" />}
+      {isWide && hero}
+      <KeyboardAwareScrollView
+        enableOnAndroid
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={[isWide && styles.middle, { paddingBottom: bottom }]}
+      >
+        {!isWide && hero}
+        <View style={[styles.content, centred('narrow')]}>{children}</View>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  page: { flex: 1, backgroundColor: colours.page },
+  page: { flex: 1, flexDirection: 'row', backgroundColor: colours.page },
+  fill: { flex: 1 },
+  middle: { flexGrow: 1, justifyContent: 'center' },
+  panel: {
+    width: '42%',
+    justifyContent: 'center',
+    margin: SPACE.gutter,
+    borderRadius: RADIUS.hero,
+  },
   hero: { borderBottomLeftRadius: RADIUS.hero, borderBottomRightRadius: RADIUS.hero },
   heroWords: {
     alignItems: 'center',

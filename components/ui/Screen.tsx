@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view
 import { SPACE, type ContentWidth } from '@/constants/theme';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useIsWide } from '@/hooks/useTheme';
 
 import { BackButton } from './BackButton';
 import { centred } from './Layout';
@@ -46,6 +46,8 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const { top, bottom, left, right } = useScreenInsets();
+  // In a tall, wide window the bottom edge is too far from a short form.
+  const footerFollows = useIsWide() && scroll && !!footer && width === 'form';
   usePageTitle(title);
 
   const titleRow = (
@@ -83,7 +85,8 @@ export function Screen({
           enableOnAndroid
           enableResetScrollToCoords={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, centred(width)]}
+          style={footerFollows && styles.snug}
+          contentContainerStyle={[styles.content, footerFollows && styles.closeUp, centred(width)]}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -91,7 +94,7 @@ export function Screen({
         <View style={styles.fill}>{children}</View>
       )}
       {!!footer && (
-        <View style={[styles.footer, { paddingBottom: bottom }]}>
+        <View style={[!footerFollows && styles.footer, { paddingBottom: bottom }]}>
           <View style={[styles.footerContent, centred(width)]}>{footer}</View>
         </View>
       )}
@@ -104,6 +107,8 @@ const useStyles = themedStyles((colours) => ({
   plain: { backgroundColor: colours.plain },
   ruled: { borderBottomWidth: 1, borderBottomColor: colours.border },
   fill: { flex: 1 },
+  snug: { flexGrow: 0 },
+  closeUp: { paddingBottom: SPACE.tight },
   titleRow: {
     minHeight: 56,
     flexDirection: 'row',

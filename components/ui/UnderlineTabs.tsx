@@ -2,7 +2,7 @@ import { ScrollView, View } from 'react-native';
 
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useIsCramped } from '@/hooks/useTheme';
 
 import type { ChoiceProps } from './Segmented';
 import { Text } from './Text';
@@ -15,6 +15,7 @@ export function UnderlineTabs<Value extends string>({
   onChange,
 }: ChoiceProps<Value, { count?: number }>) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const format = useFormat();
   return (
     <ScrollView
@@ -33,7 +34,12 @@ export function UnderlineTabs<Value extends string>({
               role="tab"
               aria-selected={selected}
               onPress={() => onChange(option.value)}
-              style={[styles.tab, selected && styles.selected]}
+              style={[
+                styles.tab,
+                isCramped && styles.cramped,
+                options.length === 2 && styles.half,
+                selected && styles.selected,
+              ]}
             >
               <Text variant="label" colour={ink}>
                 {option.label}
@@ -65,5 +71,7 @@ const useStyles = themedStyles((colours) => ({
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
+  cramped: { gap: SPACE.tight, paddingHorizontal: 5 },
+  half: { flexBasis: 0 },
   selected: { borderBottomColor: colours.brand },
 }));

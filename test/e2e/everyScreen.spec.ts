@@ -1,31 +1,10 @@
+import { addressOf, SCREENS } from '@/dev/screens';
 import { PASSWORD } from '@/test/support/members';
 import { setScene } from '@/test/support/scene';
 
 import { expect, expectAccessible, shown, test } from './support/fixtures';
 
 const MARKUP = '<img src=x onerror="console.error(1)">';
-
-// prettier-ignore
-const toursOf = ({ listing, requirement, thread, seller }) => ({
-  guest: ['/welcome', '/sign-up', '/code', '/reset'],
-  newcomer: ['/onboarding'],
-  pending: ['/verification'],
-  unpaid: ['/paywall'],
-  reviewer: ['/review'],
-  buyer: [
-    '/discover', `/stone/${listing.id}`, `/company/${seller.id}`, '/compare', '/shortlist', '/finder',
-    '/finder/new', `/finder/${requirement.id}`, '/messages', `/chat/${thread.id}`, '/notices',
-    '/seller', '/seller/apply', '/account', '/account/profile', '/account/company',
-    '/account/password', '/account/phone', '/account/subscription', '/account/notifications',
-    '/account/blocked', '/account/delete',
-  ],
-  seller: [
-    '/seller', '/seller/stock', `/seller/edit/${listing.id}`, '/seller/import', '/seller/photos',
-    '/seller/incoming', `/seller/incoming/${requirement.id}`, `/seller/respond/${requirement.id}`,
-    '/seller/analytics', '/seller/analytics?tab=listings', '/seller/analytics?tab=demand',
-    `/seller/analytics/${listing.id}`, '/seller/analytics/requirements', '/account/trade',
-  ],
-});
 
 // The journeys cover a phone's width in light and English.
 test('every screen is accessible in a wide window, dark and in French', async ({
@@ -35,11 +14,11 @@ test('every screen is accessible in a wide window, dark and in French', async ({
   test.slow();
   const { callers, records } = await setScene(market);
   const options = { viewport: { width: 1280, height: 800 }, colorScheme: 'dark', locale: 'fr-FR' };
-  for (const [kind, screens] of Object.entries(toursOf(records))) {
+  for (const [kind, screens] of Object.entries(SCREENS)) {
     const page = await openAs(callers[kind], 'about:blank', options);
     for (const screen of screens) {
       await test.step(`${screen} as ${kind}`, async () => {
-        await page.goto(screen);
+        await page.goto(addressOf(screen, records));
         await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
         await expect(page.getByRole('progressbar', { name: 'Chargement' })).toHaveCount(0);
         await expectAccessible(page);
@@ -47,6 +26,36 @@ test('every screen is accessible in a wide window, dark and in French', async ({
     }
     await page.close();
   }
+});
+
+test('in a wide window the tabs stay beside a screen, and guard its form', async ({
+  market,
+  openAs,
+}) => {
+  const seller = await market.seller();
+  await seller.publish();
+  const viewport = { width: 1280, height: 800 };
+  const page = await openAs(seller, '/discover?species=sapphire', { viewport });
+  const openTab = (name) => page.getByRole('tab', { name }).click();
+  const openStone = () => page.getByRole('link', { name: '2.00 ct Sapphire' }).click();
+
+  await openStone();
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByLabel('Stock number').fill('A-1');
+  await openTab('Messages');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await page.setViewportSize({ width: 390, height: 800 });
+  await expect(page.getByRole('tab', { name: 'Messages' })).toBeHidden();
+  await expect(page.getByLabel('Stock number')).toHaveValue('A-1');
+
+  await page.setViewportSize(viewport);
+  await openTab('Messages');
+  await page.getByRole('button', { name: 'Discard changes' }).click();
+  await expect(page).toHaveURL('/messages');
+  await openTab('Discover');
+  await openStone();
+  await openTab('Discover');
+  await expect(page).toHaveURL(/\/discover\?.*species=sapphire/);
 });
 
 test('by keyboard alone, a buyer writes about a stone whose seller’s text is markup', async ({

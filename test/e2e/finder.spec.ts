@@ -1,8 +1,8 @@
 import { itemsOf, postRequirement, sendOffer } from '@/test/support/requirements';
 
 import { expect, expectAccessible, shown, test } from './support/fixtures';
+import { button } from './support/forms';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test('acceptance 6: an empty result pre-fills a requirement', async ({ market, openAs }) => {
@@ -104,7 +104,7 @@ test('acceptance 7, 8 and 9: a requirement reaches a seller and ends in a conver
     await expect(field(selling, 'Note to the buyer')).toHaveValue('Vivid in daylight.');
     await field(selling, 'Total price').fill('7,500');
     await button(selling, 'Update response').click();
-    await expect(shown(buying, /Total · .*3,750\/ct · listed at .*8,000/)).toBeVisible();
+    await expect(shown(buying, 'Total · $3,750/ct · listed at $8,000')).toBeVisible();
     expect(await market.query('select version from responses')).toEqual([{ version: 2 }]);
   });
 

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { PHOTO_PATH } from '@/test/support/members';
 
 import { expect, expectAccessible, shown, test } from './support/fixtures';
+import { chooseFiles, press } from './support/forms';
 
 const MESSY_FILE = [
   '\uFEFFFacet House, autumn list;;',
@@ -16,12 +17,6 @@ const MESSY_FILE = [
   'Total;;;5,718',
 ].join('\r\n');
 
-async function choose(page, button, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: button }).click();
-  await (await chooser).setFiles(files);
-}
-
 async function pick(page, field, option) {
   await page.getByRole('button', { name: field }).click();
   await page.getByRole('textbox', { name: 'Search' }).fill(option);
@@ -32,27 +27,26 @@ test('a messy file and its photos become stones in Discover', async ({ market, o
   const seller = await market.seller();
   await seller.publish({ stockNumber: 'S-9', currency: 'EUR' });
   const page = await openAs(seller, '/seller/import');
-  const press = (name) => page.getByRole('button', { name }).click();
   const csv = (text) => ({ name: 'autumn.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 
-  await choose(page, 'Choose a file', csv('LOT;Cts\n"0031;2\n0032;1'));
+  await chooseFiles(page, 'Choose a file', csv('LOT;Cts\n"0031;2\n0032;1'));
   await expect(shown(page, 'A quotation mark on line 2 is never closed')).toBeVisible();
   await expectAccessible(page);
 
-  await choose(page, 'Choose a file', csv(MESSY_FILE));
+  await chooseFiles(page, 'Choose a file', csv(MESSY_FILE));
   await expect(shown(page, '3 questions are open.')).toBeVisible();
-  await press('9 of 11 columns are read');
+  await press(page, '9 of 11 columns are read');
   await expect(shown(page, 'A cost is never read')).toBeVisible();
   await pick(page, 'Read “Paper” as', 'Certificate lab');
   await expectAccessible(page);
-  await press('Done');
+  await press(page, 'Done');
   await expect(shown(page, '10 of 11 columns are read')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Per carat' }).click();
   await pick(page, 'Meaning of “SL”', 'Sri Lanka');
   await pick(page, 'Currency', 'EUR');
   await expectAccessible(page);
-  await press('Review 4 rows');
+  await press(page, 'Review 4 rows');
 
   await expect(shown(page, 'Sri Lanka → Cleared')).toBeVisible();
   await expect(shown(page, '€5,000 → €6,000')).toBeVisible();
@@ -63,17 +57,17 @@ test('a messy file and its photos become stones in Discover', async ({ market, o
   await expect(shown(page, 'Line 7 · 0033')).toBeVisible();
   await expect(shown(page, 'Cts: No weight is given.')).toBeVisible();
   const download = page.waitForEvent('download');
-  await press('Download the faulty rows');
+  await press(page, 'Download the faulty rows');
   expect(await readFile(await (await download).path(), 'utf8')).toContain('0033,Ruby');
 
-  await press('Import 3 stones');
+  await press(page, 'Import 3 stones');
   await expect(shown(page, '3 stones imported')).toBeVisible();
   await expectAccessible(page);
-  await press('Add photos');
+  await press(page, 'Add photos');
 
   const buffer = await readFile(PHOTO_PATH);
   const names = ['0031.webp', '0031_2.webp', '0032 top.webp', 'S-9.webp', 'IMG_0031.webp'];
-  await choose(
+  await chooseFiles(
     page,
     'Choose photos',
     names.map((name) => ({ name, mimeType: 'image/webp', buffer })),
@@ -83,10 +77,10 @@ test('a messy file and its photos become stones in Discover', async ({ market, o
   await expectAccessible(page);
 
   await page.route('**/uploads', (route) => route.fulfill({ status: 503 }), { times: 1 });
-  await press('Attach 3 photos');
+  await press(page, 'Attach 3 photos');
   await expect(shown(page, '1 stone didn’t get its photos.')).toBeVisible();
-  await press('Try again');
-  await press('Publish 2 stones');
+  await press(page, 'Try again');
+  await press(page, 'Publish 2 stones');
   await expect(page).toHaveURL(/\/seller\/stock/);
 
   const { items } = await seller.get('/listings/mine');

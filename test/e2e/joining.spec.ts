@@ -2,7 +2,7 @@ import { applicant, codeSentTo, decide } from '@/test/support/joining';
 import { PASSWORD, PHOTO_PATH } from '@/test/support/members';
 
 import { expect, expectAccessible, shown, test } from './support/fixtures';
-import { pickPhoto, press, typeIn } from './support/forms';
+import { chooseFiles, press, typeIn } from './support/forms';
 
 const status = (page, name) => shown(page, name, { exact: true });
 
@@ -100,7 +100,7 @@ test('a member applies to sell, is approved, and takes Pro', async ({ market, op
   await press(page, 'Add species');
   await page.getByRole('checkbox', { name: 'Ruby' }).click();
   await press(page, 'Done');
-  await pickPhoto(page);
+  await chooseFiles(page, 'Gallery');
   await expect(shown(page, 'Ready to send')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Send for review');

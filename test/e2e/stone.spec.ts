@@ -1,6 +1,6 @@
 import { expect, expectAccessible, shown, test } from './support/fixtures';
+import { pressExactly } from './support/forms';
 
-const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 const row = (page, label) => page.getByRole('row', { name: new RegExp(`^${label}`) });
 
 test('a buyer inspects a stone, and finds it gone once its seller sells it', async ({
@@ -45,17 +45,17 @@ test('a buyer inspects a stone, and finds it gone once its seller sells it', asy
   await page.mouse.click(195, 180);
   const viewer = page.getByRole('dialog');
   await expect(viewer).toContainText('2 of 2');
-  await press(viewer, 'Zoom in');
+  await pressExactly(viewer, 'Zoom in');
   await expect.poll(async () => (await viewer.locator('img').boundingBox()).width).toBe(780);
   await expectAccessible(page);
   await page.keyboard.press('Escape');
 
   await expect(page.getByRole('button', { name: 'Check with GIA' })).toBeVisible();
-  await press(page, 'Copy number');
+  await pressExactly(page, 'Copy number');
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('0045871');
-  await press(page, 'Report this listing');
-  await press(page, 'Misdescribed stone');
-  await press(page, 'Send report');
+  await pressExactly(page, 'Report this listing');
+  await pressExactly(page, 'Misdescribed stone');
+  await pressExactly(page, 'Send report');
   await expect
     .poll(() => market.query('select target_id from reports'))
     .toEqual([{ target_id: id }]);
@@ -67,11 +67,11 @@ test('a buyer inspects a stone, and finds it gone once its seller sells it', asy
 
   const own = await openAs(seller, `/stone/${id}`, { viewport: { width: 1280, height: 800 } });
   await expect(shown(own, 'Only you see its price of $7,777.')).toBeVisible();
-  await press(own, 'Edit');
+  await pressExactly(own, 'Edit');
   await own.getByLabel('Total price').fill('8000');
-  await press(own, 'Save changes');
+  await pressExactly(own, 'Save changes');
   await expect(shown(own, 'Only you see its price of $8,000.')).toBeVisible();
-  await press(own, 'Mark sold');
+  await pressExactly(own, 'Mark sold');
   await expect(shown(own, 'Buyers can’t see it.')).toBeVisible();
 
   await page.goto(`/stone/${id}`);
@@ -89,15 +89,15 @@ test('Compare holds four stones across a restart, and refuses a fifth', async ({
   const page = await openAs(await market.buyer(), '/discover?shape=oval');
   for (const { carat } of stones) {
     await page.getByRole('link', { name: `${carat}.00 ct Sapphire` }).click();
-    await press(page, 'Compare');
-    if (carat < 8) await press(page, 'Back');
+    await pressExactly(page, 'Compare');
+    if (carat < 8) await pressExactly(page, 'Back');
   }
   await shown(page, 'Compare holds 4 stones.').click();
-  await press(page, 'Remove 5.00 ct Sapphire');
-  await press(page, 'Add a stone');
+  await pressExactly(page, 'Remove 5.00 ct Sapphire');
+  await pressExactly(page, 'Add a stone');
   await expect(page).toHaveURL('/discover?shape=oval');
   await page.getByRole('link', { name: '5.00 ct Sapphire' }).click();
-  await press(page, 'Compare');
+  await pressExactly(page, 'Compare');
 
   await seller.patch(`/listings/${stones[3].id}`, { status: 'sold' });
   await page.goto('/compare');

@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOffersInfiniteQuery } from '@/api/endpoints/offers';
 import { Column, EmptyState, PagedList, Segmented, useConfirm } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
+import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import { lowestPerCarat, OFFER_SORTS, sortOffers, type OfferSort } from '@/domain/finder/comparing';
 import type { OwnRequirement } from '@/domain/finder/types';
+import { useScreenWidth } from '@/hooks/useScreenInsets';
 import { useIsWide } from '@/hooks/useTheme';
 
 import { RequirementFacts } from '../RequirementFacts';
 import { ReceivedOffer } from './ReceivedOffer';
 
-const COLUMNS = 3;
+const CARD_WIDTH = 330;
 const HALF_GAP = SPACE.between / 2;
 const SIDE_BY_SIDE = {
   width: 'wide',
-  numColumns: COLUMNS,
   columnWrapperStyle: { marginHorizontal: -HALF_GAP },
 } as const;
 
@@ -30,6 +30,8 @@ export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: Receive
   const { t } = useTranslation();
   const { confirm, confirmSheet } = useConfirm();
   const isWide = useIsWide();
+  const room = Math.min(useScreenWidth(), CONTENT_WIDTH.wide);
+  const columns = isWide ? Math.max(2, Math.floor(room / CARD_WIDTH)) : 1;
   const [sort, setSort] = useState<OfferSort>('newest');
   const query = useOffersInfiniteQuery(requirement.id);
   const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
@@ -57,7 +59,8 @@ export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: Receive
 
   return (
     <PagedList
-      key={String(isWide)}
+      key={columns}
+      numColumns={columns}
       {...(isWide && SIDE_BY_SIDE)}
       query={{
         ...query,
@@ -81,7 +84,7 @@ export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: Receive
         </Column>
       }
       renderItem={({ item }) => (
-        <View style={isWide && styles.cell}>
+        <View style={isWide && [styles.cell, { width: `${100 / columns}%` }]}>
           <ReceivedOffer
             offer={item}
             requirement={requirement}
@@ -103,5 +106,5 @@ export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: Receive
 }
 
 const styles = StyleSheet.create({
-  cell: { width: `${100 / COLUMNS}%`, paddingHorizontal: HALF_GAP },
+  cell: { paddingHorizontal: HALF_GAP },
 });

@@ -14,7 +14,6 @@ import {
   showableData,
   UnderlineTabs,
 } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useTheme';
 
 import { EndingButtons } from './EndingButtons';
@@ -86,4 +85,4 @@ export function RequirementScreen() {
   );
 }
 
-const styles = StyleSheet.create({ grid: { flex: 1, paddingTop: SPACE.between } });
+const styles = StyleSheet.create({ grid: { flex: 1 } });

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ShapeTiles, TILES_IN_A_ROW } from '@/components/stone/ShapeTiles';
 import { Button, Chip, Field, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/useTheme';
 import type { Option } from '@/hooks/useVocabulary';
 
 const CHIPS_AT_FIRST = 6;
-const TILES_FIT_FROM = 360;
 
 interface ChoicesProps {
   label: string;
@@ -92,7 +92,7 @@ export function ChipsField({
 }
 
 export function ShapesField(choices: ChoicesProps) {
-  if (useWindowDimensions().width < TILES_FIT_FROM) return <ChipsField {...choices} />;
+  if (useIsCramped()) return <ChipsField {...choices} />;
   return (
     <ShortList atFirst={TILES_IN_A_ROW} {...choices}>
       {(shown) => <ShapeTiles options={shown} />}

@@ -73,7 +73,7 @@ function SpeciesField({ form, searched }: FieldsProps & { searched: Species[] })
       {!species && (
         <Row wrap>
           {options('species', mustNarrow ? searched : MOST_ASKED_FOR).map(({ value, label }) => (
-            <Chip key={value} look="tinted" label={label} onPress={() => choose(value)} />
+            <Chip key={value} look="outlined" label={label} onPress={() => choose(value)} />
           ))}
         </Row>
       )}
