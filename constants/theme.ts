@@ -122,29 +122,36 @@ export const RAIL_WIDTH = 208;
 export const CONTENT_WIDTH = { narrow: 460, form: 720, wide: 1100, full: '100%' } as const;
 export type ContentWidth = keyof typeof CONTENT_WIDTH;
 
-// Inter has no Chinese or Thai, and a browser would otherwise fall back to a serif.
-const family = (name: string) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+/**
+ * Inter has no Chinese or Thai. A browser is told which font takes over and at what weight, and
+ * not to thicken Inter, whose every weight is a family of its own.
+ */
+function face(family: string, fontWeight: TextStyle['fontWeight']): TextStyle {
+  if (Platform.OS !== 'web') return { fontFamily: family };
+  const inBrowser = { fontWeight, fontSynthesis: 'none' };
+  return { fontFamily: `${family}, system-ui, 'Noto Sans Thai', Loma, sans-serif`, ...inBrowser };
+}
 
 export const FONTS = {
-  regular: family('Inter_400Regular'),
-  medium: family('Inter_500Medium'),
-  semibold: family('Inter_600SemiBold'),
-  bold: family('Inter_700Bold'),
-  extrabold: family('Inter_800ExtraBold'),
+  regular: face('Inter_400Regular', '400'),
+  medium: face('Inter_500Medium', '500'),
+  semibold: face('Inter_600SemiBold', '600'),
+  bold: face('Inter_700Bold', '700'),
+  extrabold: face('Inter_800ExtraBold', '800'),
 };
 
 export const TYPE = {
-  hero: { fontFamily: FONTS.extrabold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
-  figure: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 32, letterSpacing: -0.3 },
-  title: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 28, letterSpacing: -0.2 },
-  section: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 25 },
-  row: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
-  label: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 20 },
-  body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22 },
-  small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
-  caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 17 },
+  hero: { ...FONTS.extrabold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
+  figure: { ...FONTS.bold, fontSize: 24, lineHeight: 32, letterSpacing: -0.3 },
+  title: { ...FONTS.bold, fontSize: 20, lineHeight: 28, letterSpacing: -0.2 },
+  section: { ...FONTS.bold, fontSize: 18, lineHeight: 25 },
+  row: { ...FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  label: { ...FONTS.semibold, fontSize: 14, lineHeight: 20 },
+  body: { ...FONTS.regular, fontSize: 15, lineHeight: 22 },
+  small: { ...FONTS.regular, fontSize: 14, lineHeight: 20 },
+  caption: { ...FONTS.regular, fontSize: 12, lineHeight: 17 },
   badge: {
-    fontFamily: FONTS.extrabold,
+    ...FONTS.extrabold,
     fontSize: 10,
     lineHeight: 14,
     letterSpacing: 0.4,

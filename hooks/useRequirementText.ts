@@ -23,7 +23,7 @@ export function useRequirementText() {
   const choices = (criteria: Criteria, list: CriteriaList) =>
     criteria[list]
       .map((value) => choice(CRITERIA_LISTS[list], value))
-      .join(t('finder.listSeparator'));
+      .join(t('common.listSeparator'));
 
   function name(wanted: RequirementName): string {
     const [variety, another] = wanted.varieties;

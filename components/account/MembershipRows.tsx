@@ -14,7 +14,9 @@ const openSeller = () => router.navigate('/seller');
 export function BusinessRows({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const { term, country } = useVocabulary();
-  const specialties = profile.specialties.map((species) => term('species', species)).join(', ');
+  const specialties = profile.specialties
+    .map((species) => term('species', species))
+    .join(t('common.listSeparator'));
   return (
     <Section title={t('account.sections.business')}>
       <RowCard

@@ -77,7 +77,7 @@ const useStyles = themedStyles((colours) => ({
     paddingLeft: SPACE.gutter,
     paddingRight: SPACE.small,
     paddingVertical: (TOUCH_TARGET - LINE_HEIGHT) / 2,
-    fontFamily: FONTS.regular,
+    ...FONTS.regular,
     fontSize: 16,
     lineHeight: LINE_HEIGHT,
     color: colours.text,

@@ -64,7 +64,9 @@ function CompanyCard({ company }: { company: SellerCompany }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { term, country } = useVocabulary();
-  const list = company.specialties.map((species) => term('species', species)).join(', ');
+  const list = company.specialties
+    .map((species) => term('species', species))
+    .join(t('common.listSeparator'));
   const fact = (icon: IconName, words: string) => (
     <Row align="flex-start">
       <Icon name={icon} size={18} colour="brand" />

@@ -80,7 +80,7 @@ const useStyles = themedStyles((colours) => ({
     flex: 1,
     minWidth: 0,
     paddingLeft: SPACE.small,
-    fontFamily: FONTS.regular,
+    ...FONTS.regular,
     fontSize: 16,
     letterSpacing: -0.5,
     ...Platform.select({ web: { textOverflow: 'ellipsis' } }),

@@ -10,7 +10,7 @@ export function EditorFooter({ editor }: { editor: Editor }) {
   const { t } = useTranslation();
   const { form, faults, attempts, isDraft, busy, run } = editor;
   const outcome = isDraft && !form.failure ? 'stillADraft' : 'notSaved';
-  const fields = faults.map((name) => t(`stone.fields.${name}`)).join(', ');
+  const fields = faults.map((name) => t(`stone.fields.${name}`)).join(t('common.listSeparator'));
   const summary = fields && t(`stock.editor.${outcome}`, { fields });
   const message = form.failure && !form.failure.fields ? form.failure.message : summary;
   const does = (action: 'saveDraft' | 'submit') => ({

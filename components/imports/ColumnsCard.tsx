@@ -62,7 +62,9 @@ export function ColumnsCard({ columns, corrections, onCorrect }: ColumnsCardProp
       {unfound.length > 0 && (
         <Banner
           tone="warning"
-          message={t('imports.columns.unfound', { fields: unfound.join(', ') })}
+          message={t('imports.columns.unfound', {
+            fields: unfound.join(t('common.listSeparator')),
+          })}
         />
       )}
       {changes && (

@@ -145,7 +145,9 @@ export const PreviewCard = memo(function PreviewCard({ row }: { row: PreviewRow 
       ))}
       {missing.length > 0 && (
         <Remark icon="create-outline" colour="secondary">
-          {t('imports.review.missing', { fields: missing.map(words.fieldName).join(', ') })}
+          {t('imports.review.missing', {
+            fields: missing.map(words.fieldName).join(t('common.listSeparator')),
+          })}
         </Remark>
       )}
     </>

@@ -43,7 +43,7 @@ export function StatusNote({ listing }: { listing: Listing }) {
     return note('pause-circle', PAUSE_COLOURS[pausedReason], t(`stock.state.${pausedReason}`));
   if (status !== 'draft') return null;
   if (lacking.length === 0) return note('checkmark-circle', 'green', t('stock.state.ready'));
-  const fields = lacking.map((field) => t(`stone.fields.${field}`)).join(', ');
+  const fields = lacking.map((field) => t(`stone.fields.${field}`)).join(t('common.listSeparator'));
   return note('alert-circle', 'orange', t('stock.state.needs', { fields }));
 }
 

@@ -30,7 +30,7 @@ function ListField<Value extends string>({
   const shown = options
     .filter((option) => value.includes(option.value))
     .map(({ label }) => label)
-    .join(', ');
+    .join(t('common.listSeparator'));
   return (
     <Field {...field}>
       <Touchable

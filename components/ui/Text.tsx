@@ -29,7 +29,7 @@ export function Text({
       style={[
         TYPE[variant],
         { color: colours[colour], textAlign: align },
-        weight && { fontFamily: FONTS[weight] },
+        weight && FONTS[weight],
         style,
       ]}
       {...props}

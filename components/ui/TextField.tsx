@@ -92,7 +92,7 @@ const useStyles = themedStyles((colours) => ({
     minWidth: 0,
     alignSelf: 'stretch',
     paddingVertical: SPACE.between,
-    fontFamily: FONTS.regular,
+    ...FONTS.regular,
     fontSize: 16,
     color: colours.text,
     outlineWidth: 0,

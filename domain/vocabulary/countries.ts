@@ -23,7 +23,8 @@ const PREFERRED_NAMES: Partial<Record<Language, Record<string, string>>> = {
     NL: 'Netherlands',
     TR: 'Türkiye',
   },
-  th: { MM: 'เมียนมา' },
+  fr: { CD: 'RD Congo', TZ: 'Tanzanie', US: 'États-Unis' },
+  th: { HK: 'ฮ่องกง', MM: 'เมียนมา', MO: 'มาเก๊า' },
 };
 
 export function countryName(code: string, language: Language): string {
