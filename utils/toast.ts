@@ -5,10 +5,12 @@ export type ToastTone = 'success' | 'error' | 'info';
 // A sheet has its own toaster, which would take the toast with it if the sheet is just closing.
 const AFTER_CLOSING_MS = 50;
 
+/** What follows the message's first line is drawn as its detail. */
 export function toast(message: string, tone: ToastTone = 'success', onPress?: () => void): void {
   function press() {
     Toast.hide();
     onPress?.();
   }
-  setTimeout(() => Toast.show({ type: tone, text1: message, onPress: press }), AFTER_CLOSING_MS);
+  const [text1, text2] = message.split(/\n(.*)/s);
+  setTimeout(() => Toast.show({ type: tone, text1, text2, onPress: press }), AFTER_CLOSING_MS);
 }

@@ -9,10 +9,12 @@ import { StoneCard } from '@/components/stone/StoneCard';
 import { Button, Row, Section } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
+import { useScreenWidth } from '@/hooks/useScreenInsets';
 import { useIsWide } from '@/hooks/useTheme';
 
 const FROM_SELLER = 8;
-const WIDE_COLUMNS = 5;
+const MOST_COLUMNS = 5;
+const WIDTH_PER_CARD = 200;
 const HALF_GAP = SPACE.between / 2;
 
 interface StoneRailProps {
@@ -24,9 +26,10 @@ interface StoneRailProps {
 /** Cards to swipe through. A mouse cannot swipe, so a wide window gets one still row. */
 function StoneRail({ stones = [], ...section }: StoneRailProps) {
   const isWide = useIsWide();
+  const columns = Math.min(MOST_COLUMNS, Math.floor(useScreenWidth() / WIDTH_PER_CARD));
   if (stones.length === 0) return null;
   const cards = stones.map((stone) => (
-    <View key={stone.id} style={[styles.cell, isWide && styles.wideCell]}>
+    <View key={stone.id} style={[styles.cell, isWide && { width: `${100 / columns}%` }]}>
       <StoneCard listing={stone} />
     </View>
   ));
@@ -34,7 +37,7 @@ function StoneRail({ stones = [], ...section }: StoneRailProps) {
     <Section {...section}>
       {isWide ? (
         <Row gap={0} align="stretch" style={styles.wideRow}>
-          {cards.slice(0, WIDE_COLUMNS)}
+          {cards.slice(0, columns)}
         </Row>
       ) : (
         <ScrollView
@@ -82,6 +85,5 @@ const styles = StyleSheet.create({
   railContent: { paddingHorizontal: SPACE.gutter - HALF_GAP, paddingVertical: SPACE.small },
   cell: { width: 180, paddingHorizontal: HALF_GAP },
   wideRow: { marginHorizontal: -HALF_GAP },
-  wideCell: { width: `${100 / WIDE_COLUMNS}%` },
   action: { marginVertical: -SPACE.small },
 });

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoDropBox, PhotoSourceButtons } from '@/components/photos/PhotoDropBox';
 import { Field, FieldPlace, FormCard, IconButton, Row } from '@/components/ui';
@@ -11,12 +12,13 @@ import { PhotoTile } from './PhotoTile';
 import type { Editor } from './useListingEditor';
 
 const max = LIMITS.listingPhotos;
-const WINDOW_PER_TILE = 120;
+const CARD_WIDTH_PER_TILE = 110;
 const MOST_COLUMNS = 5;
 
 export function PhotosCard({ editor: { form, uploads, errorOf } }: { editor: Editor }) {
   const { t } = useTranslation();
-  const columns = Math.min(MOST_COLUMNS, Math.floor(useWindowDimensions().width / WINDOW_PER_TILE));
+  const [room, setRoom] = useState(0);
+  const columns = Math.max(2, Math.min(MOST_COLUMNS, Math.floor(room / CARD_WIDTH_PER_TILE)));
   const { value: photos, onChange } = form.field('photos');
   const error = errorOf('photos');
   const sources = {
@@ -62,7 +64,10 @@ export function PhotosCard({ editor: { form, uploads, errorOf } }: { editor: Edi
   }
 
   return (
-    <FieldPlace names={['photos']}>
+    <FieldPlace
+      names={['photos']}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+    >
       <FormCard icon="images" title={t('stone.fields.photos')} note={`${photos.length}/${max}`}>
         <Field
           hideLabel

@@ -32,6 +32,7 @@ export function DocumentThumbnail({
         onPress={() => setOpen(true)}
         style={[styles.frame, { width, height }]}
       >
+        <Icon name="document-text-outline" size={32} colour="faint" />
         <RemoteImage fileUrl={fileUrl} size="card" contentFit="contain" style={styles.picture} />
         <View style={styles.loupe}>
           <Icon name="expand" size={13} colour="onFill" />
@@ -49,13 +50,15 @@ export function DocumentThumbnail({
 
 const useStyles = themedStyles((colours) => ({
   frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: 1,
     borderColor: colours.border,
     borderRadius: RADIUS.input,
     backgroundColor: colours.inset,
     overflow: 'hidden',
   },
-  picture: { flex: 1 },
+  picture: { position: 'absolute', inset: 0 },
   loupe: {
     position: 'absolute',
     right: SPACE.tight,

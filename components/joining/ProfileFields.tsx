@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Chip, Field, OptionField, Row, TextField } from '@/components/ui';
 import { COMPANY_TYPES, type CompanyType } from '@/domain/member';
 import { formatPhone, readPhone } from '@/domain/phone';
+import { useIsCramped } from '@/hooks/useTheme';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
 /** What `form.field(name)` gives. */
@@ -52,6 +53,7 @@ export function CompanyNameField(field: Sized<string>) {
 export function CompanyTypeField({ value, error, onChange }: Bound<CompanyType | null>) {
   const { t } = useTranslation();
   const { term } = useVocabulary();
+  const isCramped = useIsCramped();
   const label = t('joining.fields.companyType');
   return (
     <Field label={label} error={error}>
@@ -64,7 +66,7 @@ export function CompanyTypeField({ value, error, onChange }: Bound<CompanyType |
             label={term('companyType', type)}
             selected={type === value}
             onPress={() => onChange(type)}
-            style={styles.choice}
+            style={[styles.choice, !isCramped && styles.half]}
           />
         ))}
       </Row>
@@ -100,4 +102,7 @@ export function PhoneField({ country, ...field }: Sized<string> & { country: str
   );
 }
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1, flexBasis: '45%' } });
+const styles = StyleSheet.create({
+  choice: { flexGrow: 1, minWidth: '35%' },
+  half: { flexBasis: '45%' },
+});

@@ -16,8 +16,11 @@ export function ReviewFacts({ review: { applicant, kind, reference } }: { review
   const format = useFormat();
   const { term, country } = useVocabulary();
 
-  const specialties = applicant.specialties.map((species) => term('species', species)).join(', ');
-  const markets = applicant.markets.map(country).join(', ') || t('review.facts.worldwide');
+  const specialties = applicant.specialties
+    .map((species) => term('species', species))
+    .join(t('common.listSeparator'));
+  const markets =
+    applicant.markets.map(country).join(t('common.listSeparator')) || t('review.facts.worldwide');
   const verifiedAs = `${applicant.companyName}, ${country(applicant.country)}`;
   const facts: [label: string, value: string | false | null][] = [
     [t('review.facts.verifiedAs'), kind === 'change' && verifiedAs],
@@ -36,7 +39,7 @@ export function ReviewFacts({ review: { applicant, kind, reference } }: { review
         .filter(([, value]) => value)
         .map(([label, value]) => (
           <Row key={label} wrap align="flex-start" gap={SPACE.gutter} style={styles.fact}>
-            <Text variant="small" colour="secondary" style={styles.label}>
+            <Text variant="small" colour="secondary">
               {label}
             </Text>
             <Text selectable variant="small" weight="medium" align="right" style={styles.value}>
@@ -50,6 +53,5 @@ export function ReviewFacts({ review: { applicant, kind, reference } }: { review
 
 const useStyles = themedStyles((colours) => ({
   fact: { paddingVertical: SPACE.small, borderTopWidth: 1, borderTopColor: colours.border },
-  label: { maxWidth: '45%' },
   value: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -13,6 +13,9 @@ import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { StonePhoto } from './StonePhoto';
 
+// In characters. Rupiah and dong run to billions, which a narrow card holds only in small type.
+const LONG_PRICE = 13;
+
 /** A card with nothing to press, as the editor previews it. */
 export function StoneFace({ stone, gone }: { stone: Stone; gone?: boolean }) {
   const { t } = useTranslation();
@@ -20,6 +23,7 @@ export function StoneFace({ stone, gone }: { stone: Stone; gone?: boolean }) {
   const text = useStoneText();
   const { term } = useVocabulary();
   const lot = text.lot(stone);
+  const price = text.price(stone) ?? '';
   return (
     <View style={styles.card}>
       <View>
@@ -45,8 +49,13 @@ export function StoneFace({ stone, gone }: { stone: Stone; gone?: boolean }) {
             </Text>
           ) : (
             <>
-              <Text variant="row" weight="bold" colour="brand">
-                {text.price(stone)}
+              <Text
+                variant={price.length > LONG_PRICE ? 'caption' : 'row'}
+                weight="bold"
+                colour="brand"
+                style={styles.price}
+              >
+                {price}
               </Text>
               <Text variant="caption" colour="secondary">
                 {text.perCarat(stone)}
@@ -104,6 +113,7 @@ const useStyles = themedStyles((colours) => ({
     gap: SPACE.tight,
   },
   lot: { position: 'absolute', bottom: SPACE.small, left: SPACE.small, maxWidth: '94%' },
+  price: { maxWidth: '100%' },
   words: { flexGrow: 1, gap: 1, padding: 10 },
   // The total keeps to the last line, level with its neighbours', even when the two do not fit on one.
   prices: { flexWrap: 'wrap-reverse', marginTop: 'auto', paddingTop: SPACE.tight },

@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', solid, style }: BadgeProps) {
   const backgroundColor = useColours()[solid ? fill : tint];
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
-      <Text variant="badge" colour={solid ? 'onFill' : text} numberOfLines={1}>
+      <Text variant="badge" colour={solid ? 'onFill' : text} numberOfLines={2}>
         {label}
       </Text>
     </View>

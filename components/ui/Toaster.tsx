@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 
 function ToastCard({
   text1,
+  text2,
   isVisible,
   onPress,
   icon,
@@ -22,9 +23,14 @@ function ToastCard({
       {isVisible && (
         <Touchable onPress={onPress} style={styles.card}>
           <IconCircle name={icon} tone={tone} size={36} />
-          <Text variant="label" style={styles.words}>
-            {text1}
-          </Text>
+          <View style={styles.words}>
+            <Text variant="label">{text1}</Text>
+            {!!text2 && (
+              <Text variant="caption" colour="secondary">
+                {text2}
+              </Text>
+            )}
+          </View>
         </Touchable>
       )}
     </View>
