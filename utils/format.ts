@@ -3,6 +3,7 @@ import { readNumber, type DecimalMark } from '@/domain/numbers';
 import { MAX_CARAT, MIN_CARAT } from '@/domain/vocabulary';
 import type { Instant, PlainDate } from '@/domain/wire';
 
+import { cached } from './cached';
 import { i18n } from './i18n';
 
 const DATE_STYLES = {
@@ -12,19 +13,9 @@ const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-// Making an Intl formatter costs far more than using one.
-function cached<Options, Made>(make: (options: Options) => Made) {
-  const made = new Map<string, Made>();
-  return (options: Options): Made => {
-    const key = JSON.stringify(options);
-    const value = made.get(key) ?? make(options);
-    made.set(key, value);
-    return value;
-  };
-}
-
 function createFormat({ locale, language }: { locale: string; language: string }) {
   const t = i18n.getFixedT(language);
+  // Making an Intl formatter costs far more than using one.
   const numbers = cached(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
   );

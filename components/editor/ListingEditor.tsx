@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,8 +34,7 @@ interface ListingEditorProps {
 export function ListingEditor({ title, start, listing }: ListingEditorProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const { countryOptions } = useVocabulary();
-  const countries = useMemo(() => countryOptions(), [countryOptions]);
+  const countries = useVocabulary().countryOptions();
   const { confirm, confirmSheet } = useConfirm();
   const editor = useListingEditor(start, listing);
   const { status, busy } = editor;

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,11 +15,6 @@ export interface Bound<Value> {
 }
 
 type Sized<Value> = Bound<Value> & { large?: boolean };
-
-export function useCountryOptions() {
-  const { countryOptions } = useVocabulary();
-  return useMemo(() => countryOptions(), [countryOptions]);
-}
 
 export function DisplayNameField(field: Sized<string>) {
   const { t } = useTranslation();
@@ -77,7 +71,11 @@ export function CompanyTypeField({ value, error, onChange }: Bound<CompanyType |
 export function CountryField(field: Sized<string | null>) {
   const { t } = useTranslation();
   return (
-    <OptionField label={t('joining.fields.country')} options={useCountryOptions()} {...field} />
+    <OptionField
+      label={t('joining.fields.country')}
+      options={useVocabulary().countryOptions()}
+      {...field}
+    />
   );
 }
 

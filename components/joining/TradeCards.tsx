@@ -5,7 +5,7 @@ import { Chip, FormCard, OptionSheet, Row, Text, type IconName } from '@/compone
 import { SPECIES, type Species } from '@/domain/vocabulary';
 import { useVocabulary, type Option } from '@/hooks/useVocabulary';
 
-import { useCountryOptions, type Bound } from './ProfileFields';
+import { type Bound } from './ProfileFields';
 
 interface ChoicesCardProps<Value extends string> extends Bound<Value[]> {
   name: 'specialties' | 'markets';
@@ -62,11 +62,12 @@ export function TradeCards({
   specialties: Bound<Species[]>;
   markets: Bound<string[]>;
 }) {
-  const species = useVocabulary().options('species', SPECIES);
+  const { options, countryOptions } = useVocabulary();
+  const species = options('species', SPECIES);
   return (
     <>
       <ChoicesCard name="specialties" icon="diamond-outline" options={species} {...specialties} />
-      <ChoicesCard name="markets" icon="earth-outline" options={useCountryOptions()} {...markets} />
+      <ChoicesCard name="markets" icon="earth-outline" options={countryOptions()} {...markets} />
     </>
   );
 }

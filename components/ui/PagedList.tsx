@@ -17,6 +17,8 @@ import { Button } from './Button';
 import { centred } from './Layout';
 import { QueryView, showableData, type Query } from './QueryView';
 
+const FIRST_SCREENFUL = 6;
+
 export interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
@@ -68,6 +70,7 @@ export function PagedList<Item>({
   return (
     <FlatList
       data={items}
+      initialNumToRender={FIRST_SCREENFUL}
       keyboardShouldPersistTaps="handled"
       // A browser takes any scroll for a drag, even that of a list shrinking under a search box.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CriterionChips } from '@/components/discover/CriterionChips';
@@ -65,6 +66,8 @@ function GrowthSection({ control: { filters, counts, onChange } }: { control: Fi
 export function FilterForm({ control }: { control: FilterControl }) {
   const checked = checkFilters({ ...control.filters });
   const problems = checked.ok ? {} : checked.problems;
+  // The first screenful is drawn at once, and the rest just after.
+  const isComplete = useDeferredValue(true, false);
   const typedOnly = criteriaOf(control.filters).filter(hasNoControl);
   return (
     <Column gap={SPACE.small}>
@@ -77,19 +80,23 @@ export function FilterForm({ control }: { control: FilterControl }) {
       <ChoiceSection facet="shape" control={control} />
       <RangeSection range="carat" control={control} problems={problems} />
       <ChoiceSection facet="colour" control={control} />
-      <ChoiceSection facet="variety" control={control} />
-      <ChoiceSection facet="treatment" control={control} />
-      <ChoiceSection facet="origin" control={control} />
-      <RangeSection range="price" control={control} problems={problems} />
-      <RangeSection range="pricePerCarat" control={control} problems={problems} />
-      <ChoiceSection facet="clarity" control={control} />
-      <ChoiceSection facet="certLab" control={control}>
-        <AnyReportPill control={control} />
-      </ChoiceSection>
-      <ChoiceSection facet="market" control={control} />
-      <SizeSection control={control} problems={problems} />
-      <ChoiceSection facet="lot" control={control} />
-      <GrowthSection control={control} />
+      {isComplete && (
+        <>
+          <ChoiceSection facet="variety" control={control} />
+          <ChoiceSection facet="treatment" control={control} />
+          <ChoiceSection facet="origin" control={control} />
+          <RangeSection range="price" control={control} problems={problems} />
+          <RangeSection range="pricePerCarat" control={control} problems={problems} />
+          <ChoiceSection facet="clarity" control={control} />
+          <ChoiceSection facet="certLab" control={control}>
+            <AnyReportPill control={control} />
+          </ChoiceSection>
+          <ChoiceSection facet="market" control={control} />
+          <SizeSection control={control} problems={problems} />
+          <ChoiceSection facet="lot" control={control} />
+          <GrowthSection control={control} />
+        </>
+      )}
     </Column>
   );
 }

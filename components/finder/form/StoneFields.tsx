@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ColourSwatch } from '@/components/stone/ColourSwatch';
@@ -33,7 +32,7 @@ function useListField({ values, field }: Form<RequirementValues>) {
   const { t } = useTranslation();
   const vocabulary = useVocabulary();
   const { choice } = useFilterLabels();
-  const countries = useMemo(() => vocabulary.countryOptions(), [vocabulary]);
+  const countries = vocabulary.countryOptions();
 
   return (list: CriteriaList) => {
     const filter = CRITERIA_LISTS[list];
