@@ -1,4 +1,6 @@
 import { isUtf8 } from 'node:buffer';
+import { Readable } from 'node:stream';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import Papa from 'papaparse';
 
@@ -17,6 +19,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const MAX_LINES = 2 ** 20 + 1;
 const MAX_LINE_LENGTH = 50_000;
 const OPENING_LENGTH = 64 * 1024;
+const PIECE_LENGTH = 128 * 1024;
 
 /**
  * The separator under which the trade's headers appear. Papa Parse goes by how even the rows are,
@@ -48,26 +51,35 @@ function withPlainLines(text: string): string {
   });
 }
 
-function readCsv(bytes: Buffer): Sheet {
+async function* inPieces(text: string) {
+  for (let start = 0; start < text.length; start += PIECE_LENGTH) {
+    yield text.slice(start, start + PIECE_LENGTH);
+    await letOthersRun();
+  }
+}
+
+async function readCsv(bytes: Buffer): Promise<Sheet> {
   if (!isUtf8(bytes)) throw new Refusal(400, 'imports.refusals.not_utf8');
   const text = withPlainLines(new TextDecoder().decode(bytes));
   const separator = separatorOf(text);
   const rows: SheetRow[] = [];
   let line = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: separator,
-    newline: '\n',
-    // Fast mode splits the whole text before the first step can refuse it.
-    fastMode: false,
-    step({ data: cells, errors }) {
-      line += 1;
-      const swallowsLines = errors.length > 0 && cells.some((cell) => cell.includes('\n'));
-      if (swallowsLines || errors.some(({ code }) => code === 'MissingQuotes'))
-        throw new Refusal(400, 'imports.refusals.unclosed_quote', { params: { line } });
-      if (cells.some((cell) => cell.trim())) rows.push({ line, cells });
-      if (rows.length > MAX_FILLED_ROWS) throw tooManyRows();
-    },
-  });
+  await new Promise((complete, error) =>
+    Papa.parse<string[]>(Readable.from(inPieces(text)), {
+      complete,
+      error,
+      delimiter: separator,
+      newline: '\n',
+      step({ data: cells, errors }) {
+        line += 1;
+        const swallowsLines = errors.length > 0 && cells.some((cell) => cell.includes('\n'));
+        if (swallowsLines || errors.some(({ code }) => code === 'MissingQuotes'))
+          throw new Refusal(400, 'imports.refusals.unclosed_quote', { params: { line } });
+        if (cells.some((cell) => cell.trim())) rows.push({ line, cells });
+        if (rows.length > MAX_FILLED_ROWS) throw tooManyRows();
+      },
+    }),
+  );
   return { name: '', rows, paddedDigits: 0, separator };
 }
 
@@ -75,5 +87,5 @@ function readCsv(bytes: Buffer): Sheet {
 export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   const start = bytes.toString('hex', 0, 4);
   if (start === COMPOUND_START) throw unreadableWorkbook();
-  return start === ZIP_START ? readWorkbook(bytes) : [readCsv(bytes)];
+  return start === ZIP_START ? readWorkbook(bytes) : [await readCsv(bytes)];
 }
