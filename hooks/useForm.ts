@@ -5,6 +5,9 @@ import { asFailure, type Failure } from '@/api/failure';
 import { check, type Schema } from '@/domain/validation';
 import { wordProblem } from '@/utils/i18n';
 
+// A click takes the focus as it begins, and a fault shown then would push its target away.
+const AFTER_CLICK_MS = 200;
+
 interface FormOptions<Values, Input> {
   initialValues: Values;
   /** The schema that the server applies to the same input. */
@@ -71,7 +74,9 @@ export function useForm<Values extends FormikValues, Input>({
       error: errorOf(name),
       onChange: (value: Values[Name]) => void formik.setFieldValue(name, value),
       // Passing through an empty field is no fault until the form is sent.
-      onBlur: () => void (formik.values[name] && formik.setFieldTouched(name)),
+      onBlur() {
+        if (formik.values[name]) setTimeout(() => formik.setFieldTouched(name), AFTER_CLICK_MS);
+      },
     }),
   };
 }

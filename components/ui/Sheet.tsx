@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Toaster } from './Toaster';
+import { useSlideIn } from './useSlideIn';
 
 interface SheetProps {
   visible: boolean;
@@ -43,15 +44,7 @@ function OpenSheet({
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(48));
-
-  useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: 160,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [translateY]);
+  const slideIn = useSlideIn();
 
   return (
     <Modal
@@ -76,7 +69,8 @@ function OpenSheet({
             styles.panel,
             isWide && styles.dialog,
             tall && styles.tall,
-            { paddingBottom: insets.bottom, transform: [{ translateY }] },
+            { paddingBottom: insets.bottom },
+            slideIn,
           ]}
         >
           {!isWide && <View style={styles.handle} />}

@@ -79,7 +79,7 @@ test('acceptance 7, 8 and 9: a requirement reaches a seller and ends in a conver
     await buying.getByRole('checkbox', { name: 'Oval' }).click();
     await button(buying, 'Post requirement').click();
 
-    await expect(shown(selling, 'Wanted: Ruby 1.5–2.5 ct · Matches your stock')).toBeVisible();
+    await expect(button(selling, /^Wanted: Ruby/)).toContainText('1.5–2.5 ct · Matches your stock');
     await expect(button(selling, /1 of your stones matches/)).toContainText(
       /Loupe & Tongs.*France.*New/,
     );

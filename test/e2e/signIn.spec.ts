@@ -24,6 +24,13 @@ test('a member signs in with a password and lands on Discover', async ({ market,
   await expectAccessible(page);
 });
 
+test('a fault that shows on leaving a field does not cost the click', async ({ openAs }) => {
+  const page = await openAs(null, '/', { viewport: { width: 320, height: 800 } });
+  await typeIn(page, 'Work email', 'ada@');
+  await page.getByRole('button', { name: 'Create an account' }).click({ delay: 50 });
+  await expect(page).toHaveURL(/sign-up/);
+});
+
 test('a link opened while signed out is shown after sign-in', async ({ market, openAs }) => {
   const buyer = await market.buyer();
   const page = await openAs(null, '/discover?species=ruby');
