@@ -70,7 +70,7 @@ export function useFilterLabels() {
       const part = asked.kind === 'choice' ? asked.list : asked;
       parts.set(part, [...(parts.get(part) ?? []), criterion(asked)]);
     }
-    return dotted(...[...parts.values()].map((names) => names.join(t('common.listSeparator'))));
+    return dotted(...[...parts.values()].map(format.list));
   }
 
   return { choice, range, criterion, summary };

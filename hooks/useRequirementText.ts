@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CRITERIA_LISTS, type CriteriaList } from '@/domain/finder/criteria';
 import type { Criteria, RequirementFields, RequirementName } from '@/domain/finder/types';
-import type { Company } from '@/domain/member';
 import { MAX_CARAT, MIN_CARAT } from '@/domain/vocabulary';
 
 import { useFilterLabels } from './useFilterLabels';
@@ -14,16 +13,14 @@ import { useVocabulary } from './useVocabulary';
 export function useRequirementText() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { term, country, varietyOfSpecies } = useVocabulary();
+  const { term, varietyOfSpecies } = useVocabulary();
   const { choice } = useFilterLabels();
 
   const weight = ({ caratMin, caratMax }: RequirementName) =>
     caratMin > MIN_CARAT || caratMax < MAX_CARAT ? format.caratRange(caratMin, caratMax) : null;
 
   const choices = (criteria: Criteria, list: CriteriaList) =>
-    criteria[list]
-      .map((value) => choice(CRITERIA_LISTS[list], value))
-      .join(t('common.listSeparator'));
+    format.list(criteria[list].map((value) => choice(CRITERIA_LISTS[list], value)));
 
   function name(wanted: RequirementName): string {
     const [variety, another] = wanted.varieties;
@@ -58,8 +55,5 @@ export function useRequirementText() {
       if (min && max) return min === max ? max : `${min}–${max}`;
       return max ? t('finder.budgetUpTo', { max }) : min && t('finder.budgetFrom', { min });
     },
-    /** "Jewelry house · France" */
-    company: (company: Company) =>
-      dotted(term('companyType', company.companyType), country(company.country)),
   };
 }

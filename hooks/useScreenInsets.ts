@@ -14,9 +14,9 @@ export function useScreenInsets(): EdgeInsets {
   return covered ? { ...insets, [covered]: 0 } : insets;
 }
 
-/** The window's width, less the side rail and the safe area. */
-export function useScreenWidth(): number {
+/** The window's width, less the side rail and the safe area, up to `most`. */
+export function useScreenWidth(most = Infinity): number {
   const { left, right } = useSafeAreaInsets();
   const rail = use(TabEdgeContext) === 'left' ? RAIL_WIDTH : 0;
-  return useWindowDimensions().width - left - right - rail;
+  return Math.min(useWindowDimensions().width - left - right - rail, most);
 }

@@ -47,6 +47,7 @@ function createFormat({ locale, language }: { locale: string; language: string }
     number,
     money,
     date,
+    list: (items: string[]) => items.join(t('common.listSeparator')),
     percent: (fraction: number) => numbers({ style: 'percent' }).format(fraction),
     perCarat: (value: number, currency: string) =>
       t('common.perCarat', { price: money(value, currency) }),

@@ -5,6 +5,7 @@ import { StatusRow } from '@/components/joining/StatusRow';
 import { IconCircle, RowCard, Section } from '@/components/ui';
 import type { Profile, Subscription } from '@/domain/member';
 import { formatPhone } from '@/domain/phone';
+import { useCompanyLine } from '@/hooks/useCompanyLine';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted, unbroken } from '@/hooks/useStoneText';
 import { useVocabulary } from '@/hooks/useVocabulary';
@@ -13,10 +14,10 @@ const openSeller = () => router.navigate('/seller');
 
 export function BusinessRows({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
-  const { term, country } = useVocabulary();
-  const specialties = profile.specialties
-    .map((species) => term('species', species))
-    .join(t('common.listSeparator'));
+  const format = useFormat();
+  const { term } = useVocabulary();
+  const companyLine = useCompanyLine();
+  const specialties = format.list(profile.specialties.map((species) => term('species', species)));
   return (
     <Section title={t('account.sections.business')}>
       <RowCard
@@ -28,7 +29,7 @@ export function BusinessRows({ profile }: { profile: Profile }) {
       <RowCard
         icon="business-outline"
         title={t('account.company.title')}
-        detail={dotted(term('companyType', profile.companyType), country(profile.country))}
+        detail={companyLine(profile)}
         onPress={() => router.push('/account/company')}
       />
       {profile.sellerStatus !== 'none' && (

@@ -6,15 +6,14 @@ import { CompanyName } from '@/components/access/CompanyName';
 import { Avatar, BackButton, centred, IconCircle, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { Thread } from '@/domain/chat';
-import { dotted } from '@/hooks/useStoneText';
-import { useVocabulary } from '@/hooks/useVocabulary';
+import { useCompanyLine } from '@/hooks/useCompanyLine';
 
 import { ThreadOptions } from './ThreadOptions';
 
 /** Who the thread is with. Until it has loaded there is only a title. */
 export function ThreadHeader({ thread, back }: { thread?: Thread; back?: Href }) {
   const { t } = useTranslation();
-  const { term, country } = useVocabulary();
+  const companyLine = useCompanyLine();
   const other = thread?.other;
   const unnamed = {
     companyName: t(thread ? 'chat.deletedUser' : 'chat.thread.title'),
@@ -39,7 +38,7 @@ export function ThreadHeader({ thread, back }: { thread?: Thread; back?: Href })
           />
           {other && (
             <Text variant="caption" colour="secondary" numberOfLines={1}>
-              {dotted(term('companyType', other.companyType), country(other.country))}
+              {companyLine(other)}
             </Text>
           )}
         </View>

@@ -29,7 +29,7 @@ export function CompareTable({ compared, rows }: CompareTableProps) {
   const isWide = useIsWide();
   const { fontScale } = useWindowDimensions();
   const labelWidth = LABEL_WIDTH[isWide ? 'wide' : 'narrow'] * fontScale;
-  const share = (Math.min(useScreenWidth(), CONTENT_WIDTH.wide) - labelWidth) / compared.length;
+  const share = (useScreenWidth(CONTENT_WIDTH.wide) - labelWidth) / compared.length;
   const width = Math.max(LEAST_COLUMN_WIDTH * fontScale, share);
   const [translateX] = useState(() => new Animated.Value(0));
 

@@ -28,8 +28,8 @@ import type { SellerCompany } from '@/domain/listing';
 import type { Filters } from '@/domain/search/filters';
 import type { Species } from '@/domain/vocabulary';
 import { useBackToDiscover } from '@/hooks/useBackToDiscover';
+import { useCompanyLine } from '@/hooks/useCompanyLine';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/hooks/useStoneText';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
 export function CompanyScreen() {
@@ -63,10 +63,9 @@ export function CompanyScreen() {
 function CompanyCard({ company }: { company: SellerCompany }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { term, country } = useVocabulary();
-  const list = company.specialties
-    .map((species) => term('species', species))
-    .join(t('common.listSeparator'));
+  const { term } = useVocabulary();
+  const companyLine = useCompanyLine();
+  const list = format.list(company.specialties.map((species) => term('species', species)));
   const fact = (icon: IconName, words: string) => (
     <Row align="flex-start">
       <Icon name={icon} size={18} colour="brand" />
@@ -82,7 +81,7 @@ function CompanyCard({ company }: { company: SellerCompany }) {
         <View style={styles.fill}>
           <CompanyName company={company} variant="section" weight="bold" numberOfLines={4} />
           <Text variant="small" colour="secondary">
-            {dotted(term('companyType', company.companyType), country(company.country))}
+            {companyLine(company)}
           </Text>
         </View>
       </Row>

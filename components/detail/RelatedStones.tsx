@@ -7,13 +7,12 @@ import { useSimilarStonesQuery } from '@/api/endpoints/listings';
 import { useStonesInfiniteQuery } from '@/api/endpoints/search';
 import { StoneCard } from '@/components/stone/StoneCard';
 import { Button, Row, Section } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
+import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
 import { useScreenWidth } from '@/hooks/useScreenInsets';
 import { useIsWide } from '@/hooks/useTheme';
 
 const FROM_SELLER = 8;
-const MOST_COLUMNS = 5;
 const WIDTH_PER_CARD = 200;
 const HALF_GAP = SPACE.between / 2;
 
@@ -26,7 +25,7 @@ interface StoneRailProps {
 /** Cards to swipe through. A mouse cannot swipe, so a wide window gets one still row. */
 function StoneRail({ stones = [], ...section }: StoneRailProps) {
   const isWide = useIsWide();
-  const columns = Math.min(MOST_COLUMNS, Math.floor(useScreenWidth() / WIDTH_PER_CARD));
+  const columns = Math.floor(useScreenWidth(CONTENT_WIDTH.wide) / WIDTH_PER_CARD);
   if (stones.length === 0) return null;
   const cards = stones.map((stone) => (
     <View key={stone.id} style={[styles.cell, isWide && { width: `${100 / columns}%` }]}>

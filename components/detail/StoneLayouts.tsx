@@ -63,7 +63,7 @@ export function OneColumn({ title, gallery, actions, footer, ...parts }: LayoutP
 
 export function TwoColumns({ gallery, facts, certificate, related, ...screen }: LayoutProps) {
   const styles = useStyles();
-  const page = Math.min(useScreenWidth(), CONTENT_WIDTH.wide);
+  const page = useScreenWidth(CONTENT_WIDTH.wide);
   const width = Math.floor((page - 2 * SPACE.gutter - COLUMN_GAP) / 2);
   return (
     <Screen

@@ -3,14 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import { Banner, Button, Column, Row } from '@/components/ui';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
 
 import type { Editor } from './useListingEditor';
 
 export function EditorFooter({ editor }: { editor: Editor }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { form, faults, attempts, isDraft, busy, run } = editor;
   const outcome = isDraft && !form.failure ? 'stillADraft' : 'notSaved';
-  const fields = faults.map((name) => t(`stone.fields.${name}`)).join(t('common.listSeparator'));
+  const fields = format.list(faults.map((name) => t(`stone.fields.${name}`)));
   const summary = fields && t(`stock.editor.${outcome}`, { fields });
   const message = form.failure && !form.failure.fields ? form.failure.message : summary;
   const does = (action: 'saveDraft' | 'submit') => ({

@@ -5,7 +5,7 @@ import { CompanyName } from '@/components/access/CompanyName';
 import { Avatar, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { Company } from '@/domain/member';
-import { useRequirementText } from '@/hooks/useRequirementText';
+import { useCompanyLine } from '@/hooks/useCompanyLine';
 import { dotted } from '@/hooks/useStoneText';
 
 interface CompanyRowProps {
@@ -17,14 +17,14 @@ interface CompanyRowProps {
 
 /** The other side of a requirement. */
 export function CompanyRow({ company, when, trailing }: CompanyRowProps) {
-  const text = useRequirementText();
+  const companyLine = useCompanyLine();
   return (
     <Row gap={SPACE.between}>
       <Avatar name={company.companyName} />
       <View style={styles.fill}>
         <CompanyName company={company} />
         <Text variant="caption" colour="secondary">
-          {dotted(text.company(company), when)}
+          {dotted(companyLine(company), when)}
         </Text>
       </View>
       {!!trailing && <View>{trailing}</View>}

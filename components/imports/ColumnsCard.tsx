@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Banner, Button, Icon, OptionField, Row, RowCard, Sheet, Text } from '@/components/ui';
 import { COLUMN_FIELDS, PRICE_FIELDS, type FileColumn, type ImportChoices } from '@/domain/imports';
 import { isOneOf } from '@/domain/text';
+import { useFormat } from '@/hooks/useFormat';
 
 import { MappingRow } from './MappingRow';
 import { someOf } from './someOf';
@@ -24,6 +25,7 @@ interface ColumnsCardProps {
 /** Says how the file's columns were understood, and opens a sheet to correct them. */
 export function ColumnsCard({ columns, corrections, onCorrect }: ColumnsCardProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   const words = useFieldWords();
   const [changes, setChanges] = useState<Corrections>();
   const shown = columns
@@ -63,7 +65,7 @@ export function ColumnsCard({ columns, corrections, onCorrect }: ColumnsCardProp
         <Banner
           tone="warning"
           message={t('imports.columns.unfound', {
-            fields: unfound.join(t('common.listSeparator')),
+            fields: format.list(unfound),
           })}
         />
       )}

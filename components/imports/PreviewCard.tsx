@@ -8,6 +8,7 @@ import { SPACE, type ColourName } from '@/constants/theme';
 import type { PreviewRow, StoneField } from '@/domain/imports';
 import { BLANK_LISTING } from '@/domain/listing';
 import { pricePerCarat } from '@/domain/money';
+import { useFormat } from '@/hooks/useFormat';
 import { dotted, useStoneText } from '@/hooks/useStoneText';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -122,6 +123,7 @@ function Understood({ row: { line, listing, outcome } }: { row: PreviewRow }) {
 
 export const PreviewCard = memo(function PreviewCard({ row }: { row: PreviewRow }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const styles = useStyles();
   const words = useFieldWords();
   const { outcome, errors, errorColumns, notices, missing } = row;
@@ -146,7 +148,7 @@ export const PreviewCard = memo(function PreviewCard({ row }: { row: PreviewRow 
       {missing.length > 0 && (
         <Remark icon="create-outline" colour="secondary">
           {t('imports.review.missing', {
-            fields: missing.map(words.fieldName).join(t('common.listSeparator')),
+            fields: format.list(missing.map(words.fieldName)),
           })}
         </Remark>
       )}

@@ -5,7 +5,7 @@ import { Chip, FormCard, OptionSheet, Row, Text, type IconName } from '@/compone
 import { SPECIES, type Species } from '@/domain/vocabulary';
 import { useVocabulary, type Option } from '@/hooks/useVocabulary';
 
-import { type Bound } from './ProfileFields';
+import type { Bound } from './ProfileFields';
 
 interface ChoicesCardProps<Value extends string> extends Bound<Value[]> {
   name: 'specialties' | 'markets';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Banner, Button, HeroScreen, OfflineMark } from '@/components/ui';
 import type { Submission } from '@/domain/verification';
+import { useCompanyLine } from '@/hooks/useCompanyLine';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccount, useProfile } from '@/hooks/useMe';
-import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { ApplicationForm } from './ApplicationForm';
 import { DocumentThumbnail } from './DocumentThumbnail';
@@ -54,7 +54,7 @@ function DocumentStep({ latest }: { latest?: Submission }) {
 
 export function VerificationScreen() {
   const { t } = useTranslation();
-  const { term, country } = useVocabulary();
+  const companyLine = useCompanyLine();
   const navigation = useNavigation();
   const { subscription } = useAccount();
   const isPaid = !!subscription?.active;
@@ -74,7 +74,7 @@ export function VerificationScreen() {
       <StatusRow
         leading={<Avatar name={companyName} />}
         title={companyName}
-        detail={`${term('companyType', profile.companyType)} · ${country(profile.country)}`}
+        detail={companyLine(profile)}
         status={status}
         onPress={() => router.push('/account/company')}
       />

@@ -5,10 +5,10 @@ import { StoneRow } from '@/components/stone/StoneRow';
 import { Avatar, Badge, Banner, Card, Column, RemoteImage, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { Report } from '@/domain/report';
+import { useCompanyLine } from '@/hooks/useCompanyLine';
 import { useFormat } from '@/hooks/useFormat';
 import { dotted } from '@/hooks/useStoneText';
 import { themedStyles } from '@/hooks/useTheme';
-import { useVocabulary } from '@/hooks/useVocabulary';
 
 import { ReportActions } from './ReportActions';
 
@@ -16,7 +16,7 @@ export function ReportCard({ report }: { report: Report }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { term, country } = useVocabulary();
+  const companyLine = useCompanyLine();
   const { accused, listing, message, action, decidedAt } = report;
 
   return (
@@ -27,7 +27,7 @@ export function ReportCard({ report }: { report: Report }) {
           <Badge tone="brand" label={t(`moderation.target.${report.targetType}`)} />
           <CompanyName company={accused} />
           <Text variant="caption" colour="secondary">
-            {dotted(term('companyType', accused.companyType), country(accused.country))}
+            {companyLine(accused)}
           </Text>
         </Column>
       </Row>

@@ -37,7 +37,7 @@ export function NoticeListener() {
         router.push('/notices'),
       );
     const { title, detail, href } = faceOf(notice);
-    toast(`${title}\n${detail}`, 'info', () => {
+    toast({ title, detail }, 'info', () => {
       void markRead({ id: notice.id });
       router.navigate(href);
     });

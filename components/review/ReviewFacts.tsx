@@ -16,11 +16,8 @@ export function ReviewFacts({ review: { applicant, kind, reference } }: { review
   const format = useFormat();
   const { term, country } = useVocabulary();
 
-  const specialties = applicant.specialties
-    .map((species) => term('species', species))
-    .join(t('common.listSeparator'));
-  const markets =
-    applicant.markets.map(country).join(t('common.listSeparator')) || t('review.facts.worldwide');
+  const specialties = format.list(applicant.specialties.map((species) => term('species', species)));
+  const markets = format.list(applicant.markets.map(country)) || t('review.facts.worldwide');
   const verifiedAs = `${applicant.companyName}, ${country(applicant.country)}`;
   const facts: [label: string, value: string | false | null][] = [
     [t('review.facts.verifiedAs'), kind === 'change' && verifiedAs],

@@ -6,7 +6,7 @@ import { DocumentThumbnail } from '@/components/joining/DocumentThumbnail';
 import { Badge, Column, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import type { Review } from '@/domain/verification';
-import { useVocabulary } from '@/hooks/useVocabulary';
+import { useCompanyLine } from '@/hooks/useCompanyLine';
 
 interface ReviewHeadingProps {
   review: Review;
@@ -17,7 +17,7 @@ interface ReviewHeadingProps {
 
 export function ReviewHeading({ review, caption, badge, withPicture }: ReviewHeadingProps) {
   const { t } = useTranslation();
-  const { term, country } = useVocabulary();
+  const companyLine = useCompanyLine();
   const { fileUrl, companyName, kind, applicant } = review;
   return (
     <Row gap={SPACE.between} align="flex-start">
@@ -31,7 +31,7 @@ export function ReviewHeading({ review, caption, badge, withPicture }: ReviewHea
           {companyName}
         </Text>
         <Text variant="caption" colour="secondary">
-          {term('companyType', applicant.companyType)} · {country(review.country)}
+          {companyLine({ ...applicant, country: review.country })}
         </Text>
         <Text variant="caption" colour="secondary">
           {caption}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Icon, Row, Text, type IconName } from '@/components/ui';
 import { SPACE, type ColourName, type Tone } from '@/constants/theme';
 import { faultyFields, publishSchema, type Listing, type ListingStatus } from '@/domain/listing';
+import { useFormat } from '@/hooks/useFormat';
 import { useVocabulary } from '@/hooks/useVocabulary';
 
 const STATUS_TONES: Record<ListingStatus, Tone> = {
@@ -25,6 +26,7 @@ export function StatusBadge({ status }: { status: ListingStatus }) {
 /** Why a listing is paused, or what a draft still lacks. */
 export function StatusNote({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { status, pausedReason } = listing;
   const lacking = useMemo(
     () => (listing.status === 'draft' ? faultyFields(publishSchema, listing) : []),
@@ -43,7 +45,7 @@ export function StatusNote({ listing }: { listing: Listing }) {
     return note('pause-circle', PAUSE_COLOURS[pausedReason], t(`stock.state.${pausedReason}`));
   if (status !== 'draft') return null;
   if (lacking.length === 0) return note('checkmark-circle', 'green', t('stock.state.ready'));
-  const fields = lacking.map((field) => t(`stone.fields.${field}`)).join(t('common.listSeparator'));
+  const fields = format.list(lacking.map((field) => t(`stone.fields.${field}`)));
   return note('alert-circle', 'orange', t('stock.state.needs', { fields }));
 }
 

@@ -34,14 +34,14 @@ export function HeroScreen({
   subtitle,
   children,
   back,
+  compact,
   heroContent,
-  ...look
 }: HeroScreenProps) {
   const styles = useStyles();
   const { top, bottom } = useScreenInsets();
   const isFocused = useIsFocused();
   const isWide = useIsWide();
-  const compact = look.compact && !isWide;
+  const isLow = compact && !isWide;
   usePageTitle(title);
 
   const hero = (
@@ -51,9 +51,9 @@ export function HeroScreen({
       end={[1, 1]}
       style={[isWide ? styles.panel : styles.hero, { paddingTop: top }]}
     >
-      <View style={[styles.heroWords, compact && styles.compact, centred('narrow')]}>
-        <Icon name={icon} size={compact ? 40 : 60} colour="onFill" />
-        <Text variant={compact ? 'figure' : 'hero'} role="heading" colour="onFill" align="center">
+      <View style={[styles.heroWords, isLow && styles.compact, centred('narrow')]}>
+        <Icon name={icon} size={isLow ? 40 : 60} colour="onFill" />
+        <Text variant={isLow ? 'figure' : 'hero'} role="heading" colour="onFill" align="center">
           {title}
         </Text>
         <Text weight="medium" colour="onFill" align="center">

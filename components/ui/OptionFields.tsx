@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '@/hooks/useFormat';
 import type { Option } from '@/hooks/useVocabulary';
 
 import { ChoiceBox, Field, type FieldProps } from './Field';
@@ -25,12 +26,12 @@ function ListField<Value extends string>({
   ...field
 }: ListFieldProps<Value, Value[]> & { multiple?: boolean }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [open, setOpen] = useState(false);
   const blank = placeholder ?? t('common.choose');
-  const shown = options
-    .filter((option) => value.includes(option.value))
-    .map(({ label }) => label)
-    .join(t('common.listSeparator'));
+  const shown = format.list(
+    options.filter((option) => value.includes(option.value)).map(({ label }) => label),
+  );
   return (
     <Field {...field}>
       <Touchable

@@ -61,9 +61,11 @@ function OptionList<Value extends string>({
   const [typed, setTyped] = useState('');
   const shownCount = useDeferredValue(options.length, SHOWN_AT_ONCE);
   const wanted = foldText(typed.trim());
-  const matching = options.filter(
-    ({ label, value }) => foldText(label).includes(wanted) || foldText(value) === wanted,
-  );
+  const matching = wanted
+    ? options.filter(
+        ({ label, value }) => foldText(label).includes(wanted) || foldText(value) === wanted,
+      )
+    : options;
   const [on, off] = multiple
     ? (['checkbox', 'square-outline'] as const)
     : (['radio-button-on', 'radio-button-off'] as const);

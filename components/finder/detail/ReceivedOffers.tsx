@@ -30,7 +30,7 @@ export function ReceivedOffers({ requirement, stoneCount, onSeeStones }: Receive
   const { t } = useTranslation();
   const { confirm, confirmSheet } = useConfirm();
   const isWide = useIsWide();
-  const room = Math.min(useScreenWidth(), CONTENT_WIDTH.wide);
+  const room = useScreenWidth(CONTENT_WIDTH.wide);
   const columns = isWide ? Math.max(2, Math.floor(room / CARD_WIDTH)) : 1;
   const [sort, setSort] = useState<OfferSort>('newest');
   const query = useOffersInfiniteQuery(requirement.id);

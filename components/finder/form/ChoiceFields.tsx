@@ -6,7 +6,7 @@ import { ShapeTiles, TILES_IN_A_ROW } from '@/components/stone/ShapeTiles';
 import { Button, Chip, Field, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useIsCramped } from '@/hooks/useTheme';
-import type { Option } from '@/hooks/useVocabulary';
+import type { FacetOption, Option } from '@/hooks/useVocabulary';
 
 const CHIPS_AT_FIRST = 6;
 
@@ -20,7 +20,7 @@ interface ChoicesProps {
 
 interface ShortListProps extends ChoicesProps {
   atFirst: number;
-  children(shown: (Option & { selected: boolean; toggle(): void })[]): ReactNode;
+  children(shown: FacetOption[]): ReactNode;
 }
 
 /** Any number of choices. The commonest and the chosen show, and the rest on request. */
