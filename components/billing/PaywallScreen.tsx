@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JoiningProgress } from '@/components/joining/JoiningProgress';
-import { Banner, HeroScreen, OfflineMark } from '@/components/ui';
+import { Banner, HeroScreen } from '@/components/ui';
 import type { Me } from '@/domain/member';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
@@ -35,7 +35,6 @@ function Paywall({ me }: { me: Me }) {
       subtitle={t(plan ? 'billing.upgradeSubtitle' : 'billing.subtitle')}
       back={plan ? '/seller' : undefined}
     >
-      <OfflineMark rounded />
       {subscription && !plan && (
         <Banner
           tone="warning"

@@ -1,7 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, Button, HeroScreen, OfflineMark } from '@/components/ui';
+import { Avatar, Banner, Button, HeroScreen } from '@/components/ui';
 import type { Submission } from '@/domain/verification';
 import { useCompanyLine } from '@/hooks/useCompanyLine';
 import { useFormat } from '@/hooks/useFormat';
@@ -70,7 +70,6 @@ export function VerificationScreen() {
       back={isPaid || navigation.canGoBack() ? '/account' : undefined}
       heroContent={!subscription && <JoiningProgress step="verification" />}
     >
-      <OfflineMark rounded />
       <StatusRow
         leading={<Avatar name={companyName} />}
         title={companyName}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view';
 
 import { GRADIENTS, RADIUS, SPACE } from '@/constants/theme';
+import { useIsSignedIn } from '@/hooks/useMe';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
@@ -13,6 +14,7 @@ import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import { BackButton } from './BackButton';
 import { Icon, type IconName } from './Icon';
 import { centred } from './Layout';
+import { OfflineMark } from './OfflineMark';
 import { Text } from './Text';
 
 interface HeroScreenProps {
@@ -40,6 +42,7 @@ export function HeroScreen({
   const styles = useStyles();
   const { top, bottom } = useScreenInsets();
   const isFocused = useIsFocused();
+  const isSignedIn = useIsSignedIn();
   const isWide = useIsWide();
   const isLow = compact && !isWide;
   usePageTitle(title);
@@ -80,7 +83,10 @@ export function HeroScreen({
         contentContainerStyle={[isWide && styles.middle, { paddingBottom: bottom }]}
       >
         {!isWide && hero}
-        <View style={[styles.content, centred('narrow')]}>{children}</View>
+        <View style={[styles.content, centred('narrow')]}>
+          {isSignedIn && <OfflineMark rounded />}
+          {children}
+        </View>
       </KeyboardAwareScrollView>
     </View>
   );
