@@ -9,14 +9,16 @@ import { Touchable } from './Touchable';
 interface SwitchRowProps {
   label: string;
   hint?: string;
+  error?: string;
   value: boolean;
   onChange(value: boolean): void;
   disabled?: boolean;
 }
 
 /** The whole row is the switch, which makes a larger target than the track alone. */
-export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowProps) {
+export function SwitchRow({ label, hint, error, value, onChange, disabled }: SwitchRowProps) {
   const styles = useStyles();
+  const note = error ?? hint;
   return (
     <Touchable
       role="switch"
@@ -28,9 +30,9 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
     >
       <View style={styles.words}>
         <Text variant="label">{label}</Text>
-        {!!hint && (
-          <Text variant="caption" colour="secondary">
-            {hint}
+        {!!note && (
+          <Text variant="caption" colour={error ? 'danger' : 'secondary'}>
+            {note}
           </Text>
         )}
       </View>

@@ -105,6 +105,13 @@ test('an edit keeps what changed elsewhere, and asks before replacing it', async
   await expect(shown(page, 'Changes saved')).toBeVisible();
   expect(await seller.get(path)).toMatchObject({ price: 5200, shape: 'pear' });
 
+  await page.goto(path.replace('listings', 'seller/edit'));
+  await page.getByRole('switch', { name: 'Price on request' }).click();
+  await seller.patch(path, { price: 7000 });
+  await pressExactly(page, 'Save changes');
+  await expect(shown(page, 'This was changed elsewhere')).toBeVisible();
+
+  page.once('dialog', (leaving) => leaving.accept());
   await page.goto('/seller/edit/new');
   await expect(field(page, 'Currency: EUR')).toBeVisible();
 });
