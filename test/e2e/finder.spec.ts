@@ -176,6 +176,16 @@ test('a buyer compares offers, is kept from a changed one, and ends the requirem
   expect(await buyer.get('/notifications/unread')).toEqual({ count: 0 });
 });
 
+test('Respond starts from the one stone that matches', async ({ market, openAs }) => {
+  const seller = await market.seller();
+  await seller.publish();
+  const { id } = await postRequirement(market, await market.buyer());
+  const page = await openAs(seller, `/seller/incoming/${id}`);
+  await expect(button(page, /2.00 ct Sapphire.*Offer/)).toBeVisible();
+  await button(page, 'Respond').click();
+  await expect(field(page, 'Total price')).toHaveValue('5000');
+});
+
 test('a specialist chooses quiet notices, offers an unlisted stone and withdraws it', async ({
   market,
   openAs,

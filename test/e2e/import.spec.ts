@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { PHOTO_PATH } from '@/test/support/members';
 
 import { expect, expectAccessible, shown, test } from './support/fixtures';
-import { chooseFiles, press } from './support/forms';
+import { chooseFiles, pressExactly } from './support/forms';
 
 const MESSY_FILE = [
   '\uFEFFFacet House, autumn list;;',
@@ -35,18 +35,18 @@ test('a messy file and its photos become stones in Discover', async ({ market, o
 
   await chooseFiles(page, 'Choose a file', csv(MESSY_FILE));
   await expect(shown(page, '3 questions are open.')).toBeVisible();
-  await press(page, '9 of 11 columns are read');
+  await pressExactly(page, /9 of 11 columns are read/);
   await expect(shown(page, 'A cost is never read')).toBeVisible();
   await pick(page, 'Read “Paper” as', 'Certificate lab');
   await expectAccessible(page);
-  await press(page, 'Done');
+  await pressExactly(page, 'Done');
   await expect(shown(page, '10 of 11 columns are read')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Per carat' }).click();
   await pick(page, 'Meaning of “SL”', 'Sri Lanka');
   await pick(page, 'Currency', 'EUR');
   await expectAccessible(page);
-  await press(page, 'Review 4 rows');
+  await pressExactly(page, 'Review 4 rows');
 
   await expect(shown(page, 'Sri Lanka → Cleared')).toBeVisible();
   await expect(shown(page, '€5,000 → €6,000')).toBeVisible();
@@ -57,13 +57,13 @@ test('a messy file and its photos become stones in Discover', async ({ market, o
   await expect(shown(page, 'Line 7 · 0033')).toBeVisible();
   await expect(shown(page, 'Cts: No weight is given.')).toBeVisible();
   const download = page.waitForEvent('download');
-  await press(page, 'Download the faulty rows');
+  await pressExactly(page, 'Download the faulty rows');
   expect(await readFile(await (await download).path(), 'utf8')).toContain('0033,Ruby');
 
-  await press(page, 'Import 3 stones');
+  await pressExactly(page, 'Import 3 stones');
   await expect(shown(page, '3 stones imported')).toBeVisible();
   await expectAccessible(page);
-  await press(page, 'Add photos');
+  await pressExactly(page, 'Add photos');
 
   const buffer = await readFile(PHOTO_PATH);
   const names = ['0031.webp', '0031_2.webp', '0032 top.webp', 'S-9.webp', 'IMG_0031.webp'];
@@ -77,10 +77,10 @@ test('a messy file and its photos become stones in Discover', async ({ market, o
   await expectAccessible(page);
 
   await page.route('**/uploads', (route) => route.fulfill({ status: 503 }), { times: 1 });
-  await press(page, 'Attach 3 photos');
+  await pressExactly(page, 'Attach 3 photos');
   await expect(shown(page, '1 stone didn’t get its photos.')).toBeVisible();
-  await press(page, 'Try again');
-  await press(page, 'Publish 2 stones');
+  await pressExactly(page, 'Try again');
+  await pressExactly(page, 'Publish 2 stones');
   await expect(page).toHaveURL(/\/seller\/stock/);
 
   const { items } = await seller.get('/listings/mine');

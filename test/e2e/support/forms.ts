@@ -11,6 +11,9 @@ export const typeIn = (page, name, text) =>
   page.getByRole('textbox', { name, exact: true }).fill(text);
 
 export async function chooseFiles(page, name, files = PHOTO_PATH, scope = page) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(scope, name)]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressExactly(scope, name),
+  ]);
   await chooser.setFiles(files);
 }
